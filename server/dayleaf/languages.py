@@ -8,3 +8,7 @@ class Language(StrEnum):
     DE = "de"
     FR = "fr"
     PT = "pt"
+
+    @property
+    def is_right_to_left(self) -> bool:
+        return self is Language.HE

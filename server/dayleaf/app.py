@@ -1,0 +1,63 @@
+"""Assembles the API from its features."""
+
+from collections.abc import AsyncIterator, Callable
+from contextlib import AbstractAsyncContextManager, AsyncExitStack, aclosing, asynccontextmanager
+
+from fastapi import FastAPI
+
+from dayleaf.attempts.router import router as attempts_router
+from dayleaf.auth.router import router as auth_router
+from dayleaf.context import AppContext
+from dayleaf.error_handlers import add_error_handlers
+from dayleaf.errors import ErrorResponse
+from dayleaf.health import router as health_router
+from dayleaf.home.router import router as home_router
+from dayleaf.lessons.router import router as lessons_router
+from dayleaf.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dayleaf.services import Services
+from dayleaf.settings import Settings
+from dayleaf.users.router import router as users_router
+
+ROUTERS = [
+    home_router,
+    lessons_router,
+    attempts_router,
+    users_router,
+    auth_router,
+    health_router,
+]
+
+# Entered in order when the process starts, and exited in reverse order when it stops.
+LIFESPANS: list[Callable[[FastAPI], AbstractAsyncContextManager[None]]] = []
+
+
+@asynccontextmanager
+async def run_lifespans(app: FastAPI) -> AsyncIterator[None]:
+    async with aclosing(app.state.context), AsyncExitStack() as stack:
+        for lifespan in LIFESPANS:
+            await stack.enter_async_context(lifespan(app))
+        yield
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a context, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Dayleaf API",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=run_lifespans,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(settings, services)
+    return app

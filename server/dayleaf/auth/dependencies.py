@@ -1,0 +1,29 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from dayleaf.auth.sessions import Authentication, authenticate_token
+from dayleaf.dependencies import Context, Database
+from dayleaf.users.models import User
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_current_session(
+    credentials: BearerCredentials, context: Context, database: Database
+) -> Authentication:
+    current_time = context.services.clock.get_current_time()
+    return await authenticate_token(
+        database, context.settings, credentials.credentials, current_time
+    )
+
+
+CurrentSession = Annotated[Authentication, Depends(get_current_session)]
+
+
+async def get_current_user(authentication: CurrentSession) -> User:
+    return authentication.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,0 +1,37 @@
+"""The per-process resources that routes, jobs and commands share."""
+
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from dayleaf.database import create_engine, load_metadata
+from dayleaf.services import Services, create_production_services
+from dayleaf.settings import Settings, load_settings
+
+AUTOCOMMIT_POOL_SIZE = 2
+
+
+class AppContext:
+    def __init__(self, settings: Settings, services: Services) -> None:
+        load_metadata()
+        self.settings = settings
+        self.services = services
+        self.engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        # For writes that must survive a request's rollback. The pool is separate because
+        # requests that each wait for a second connection from their own pool can deadlock.
+        self.autocommit_engine = create_engine(
+            settings.database_url, pool_size=AUTOCOMMIT_POOL_SIZE, isolation_level="AUTOCOMMIT"
+        )
+
+    async def aclose(self) -> None:
+        await self.engine.dispose()
+        await self.autocommit_engine.dispose()
+
+
+@asynccontextmanager
+async def open_production_context() -> AsyncIterator[AppContext]:
+    settings = load_settings()
+    async with aclosing(AppContext(settings, create_production_services(settings))) as context:
+        yield context

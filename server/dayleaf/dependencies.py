@@ -1,0 +1,34 @@
+"""Dependency aliases for route signatures."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.context import AppContext
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.services.clock.get_current_time()
+
+
+async def open_database_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory() as database:
+        yield database
+        await database.commit()
+
+
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
+# Function scope commits before the response is sent, so a failed commit is reported as an error.
+Database = Annotated[AsyncSession, Depends(open_database_session, scope="function")]

@@ -1,0 +1,68 @@
+"""Error codes, which the app translates, and the exception that carries them."""
+
+from enum import StrEnum
+from typing import Self
+
+from pydantic import BaseModel
+from pydantic_core import PydanticCustomError
+
+
+class ErrorCode(StrEnum):
+    status_code: int
+
+    def __new__(cls, value: str, status_code: int = 500) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status_code = status_code
+        return member
+
+    INVALID_REQUEST = "invalid_request", 422
+    UNAUTHENTICATED = "unauthenticated", 401
+    FORBIDDEN = "forbidden", 403
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    REQUEST_TOO_LARGE = "request_too_large", 413
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+    # Accounts
+    INVALID_EMAIL = "invalid_email", 422
+    INVALID_PASSWORD = "invalid_password", 422
+    INVALID_CREDENTIALS = "invalid_credentials", 401
+    EMAIL_TAKEN = "email_taken", 409
+    INVALID_TIMEZONE = "invalid_timezone", 422
+    INVALID_DISPLAY_NAME = "invalid_display_name", 422
+    OFFENSIVE_DISPLAY_NAME = "offensive_display_name", 422
+
+    # Lessons and attempts
+    TOPICS_REQUIRED = "topics_required", 409
+    LESSON_UNAVAILABLE = "lesson_unavailable", 503
+    LESSON_NOT_READY = "lesson_not_ready", 409
+    INVALID_ANSWERS = "invalid_answers", 422
+    ATTEMPT_CONFLICT = "attempt_conflict", 409
+
+    # Premium
+    PREMIUM_REQUIRED = "premium_required", 403
+
+
+class ErrorResponse(BaseModel):
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    """Ends the request with the status of `code` and rolls its transaction back."""
+
+    def __init__(
+        self, code: ErrorCode, message: str, *, retry_after_seconds: int | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.retry_after_seconds = retry_after_seconds
+
+
+def create_field_error(code: ErrorCode, message: str) -> PydanticCustomError:
+    """Return the exception that a Pydantic validator raises to answer with `code`."""
+    return PydanticCustomError(code.value, "{message}", {"message": message})

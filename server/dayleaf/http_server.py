@@ -1,0 +1,22 @@
+import uvicorn
+from fastapi import FastAPI
+
+from dayleaf.middleware import MAX_BODY_BYTES
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    return uvicorn.Server(
+        uvicorn.Config(
+            app,
+            host=host,
+            port=port,
+            # RequestLogMiddleware replaces uvicorn's access log, which prints query strings.
+            access_log=False,
+            log_config=None,
+            server_header=False,
+            ws_max_size=MAX_BODY_BYTES,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        )
+    )

@@ -1,0 +1,35 @@
+"""The scheduled jobs. Each does all its due work, is idempotent, and may run concurrently."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+import structlog
+
+from dayleaf.auth.jobs import delete_expired_sessions
+from dayleaf.context import AppContext
+from dayleaf.rate_limits.jobs import delete_expired_counters
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    interval: timedelta
+    run: Callable[[AppContext], Awaitable[None]]
+
+
+JOBS = [
+    Job("delete_expired_sessions", timedelta(hours=6), delete_expired_sessions),
+    Job("delete_expired_counters", timedelta(minutes=10), delete_expired_counters),
+]
+
+
+async def run_job(job: Job, context: AppContext) -> None:
+    """Run `job` once and log a failure; its next run retries the work."""
+    with structlog.contextvars.bound_contextvars(job=job.name):
+        try:
+            await job.run(context)
+        except Exception:
+            logger.exception("job_failed")

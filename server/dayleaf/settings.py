@@ -1,0 +1,43 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, Field, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from dayleaf.auth.settings import SessionSettings
+
+
+def strip_trailing_slash(url: str) -> str:
+    return url.rstrip("/")
+
+
+class ServerSettings(BaseSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://", repr=False)
+    database_pool_size: int = Field(default=10, ge=2)
+    # The origin at which phones and browsers reach this server; links are built from it.
+    public_url: Annotated[str, AfterValidator(strip_trailing_slash)] = Field(
+        pattern=r"^https?://\S+$"
+    )
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=1, le=65535)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+
+class Settings(
+    ServerSettings,
+    SessionSettings,
+):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
