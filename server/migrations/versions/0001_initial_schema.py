@@ -1,0 +1,388 @@
+"""Initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "league_weeks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("group_number", sa.Integer(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_league_weeks")),
+        sa.UniqueConstraint("group_id", name=op.f("uq_league_weeks_group_id")),
+        sa.UniqueConstraint(
+            "week_start",
+            "tier",
+            "group_number",
+            name=op.f("uq_league_weeks_week_start_tier_group_number"),
+        ),
+    )
+    op.create_index(
+        "ix_league_weeks_open",
+        "league_weeks",
+        ["week_start"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "lesson_contents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("stock", "generated", name="contentsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic_key",
+            sa.Enum(
+                "history",
+                "science",
+                "arts_culture",
+                "psychology",
+                "health",
+                "nature",
+                "space",
+                "geography",
+                "technology",
+                "philosophy",
+                "economics",
+                "language",
+                name="topickey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subtopic_key", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en", "he", "es", "de", "fr", "pt", name="language", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("audio_url", sa.Text(), nullable=True),
+        sa.Column(
+            "audio_status",
+            sa.Enum(
+                "ready",
+                "pending",
+                "failed",
+                "device_voice",
+                name="audiostatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_contents")),
+        sa.UniqueConstraint(
+            "language",
+            "topic_key",
+            "subtopic_key",
+            name=op.f("uq_lesson_contents_language_topic_key_subtopic_key"),
+        ),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en", "he", "es", "de", "fr", "pt", name="language", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "text_size",
+            sa.Enum("normal", "large", "xl", name="textsize", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("reminder_enabled", sa.Boolean(), nullable=False),
+        sa.Column("reminder_time", sa.Text(), nullable=False),
+        sa.Column("audio_autoplay", sa.Boolean(), nullable=False),
+        sa.Column("league_enabled", sa.Boolean(), nullable=False),
+        sa.Column("friend_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("friend_code", name=op.f("uq_users_friend_code")),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("ios", "android", name="entitlementsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "league_members",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("weekly_points", sa.Integer(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("final_rank", sa.Integer(), nullable=True),
+        sa.Column("final_group_size", sa.Integer(), nullable=True),
+        sa.Column("is_result_seen", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["league_weeks.group_id"],
+            name=op.f("fk_league_members_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_league_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_league_members")),
+    )
+    op.create_index(
+        op.f("ix_league_members_group_id"), "league_members", ["group_id"], unique=False
+    )
+    op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("daily", "extra", name="lessonkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating", "ready", "failed", name="lessonstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "topic_key",
+            sa.Enum(
+                "history",
+                "science",
+                "arts_culture",
+                "psychology",
+                "health",
+                "nature",
+                "space",
+                "geography",
+                "technology",
+                "philosophy",
+                "economics",
+                "language",
+                name="topickey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en", "he", "es", "de", "fr", "pt", name="language", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("subtopic_key", sa.Text(), nullable=False),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("reading_minutes", sa.Integer(), nullable=False),
+        sa.Column("question_count", sa.Integer(), nullable=False),
+        sa.Column("is_off_topic", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("correct_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["content_id"],
+            ["lesson_contents.id"],
+            name=op.f("fk_lessons_content_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lessons_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+    )
+    op.create_index(op.f("ix_lessons_content_id"), "lessons", ["content_id"], unique=False)
+    op.create_index(
+        op.f("ix_lessons_user_id_local_date"), "lessons", ["user_id", "local_date"], unique=False
+    )
+    op.create_index(
+        "uq_lessons_current_daily",
+        "lessons",
+        ["user_id", "local_date"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'daily' AND superseded_at IS NULL"),
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "streaks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("current", sa.Integer(), nullable=False),
+        sa.Column("best", sa.Integer(), nullable=False),
+        sa.Column("last_completed_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_streaks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_streaks")),
+    )
+    op.create_table(
+        "topic_choices",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic_key",
+            sa.Enum(
+                "history",
+                "science",
+                "arts_culture",
+                "psychology",
+                "health",
+                "nature",
+                "space",
+                "geography",
+                "technology",
+                "philosophy",
+                "economics",
+                "language",
+                name="topickey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_topic_choices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "topic_key", name=op.f("pk_topic_choices")),
+    )
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("correct_count", sa.Integer(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("points_week_start", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"], ["lessons.id"], name=op.f("fk_attempts_lesson_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+    )
+    op.create_index(op.f("ix_attempts_lesson_id"), "attempts", ["lesson_id"], unique=False)
+    op.create_index(
+        op.f("ix_attempts_user_id_local_date"), "attempts", ["user_id", "local_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attempts_user_id_points_week_start"),
+        "attempts",
+        ["user_id", "points_week_start"],
+        unique=False,
+    )
+    op.create_table(
+        "quiz_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("prompt", sa.Text(), nullable=False),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("correct_index", sa.Integer(), nullable=False),
+        sa.Column("explanation", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_quiz_questions_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quiz_questions")),
+        sa.UniqueConstraint("lesson_id", "order", name=op.f("uq_quiz_questions_lesson_id_order")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("quiz_questions")
+    op.drop_index(op.f("ix_attempts_user_id_points_week_start"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_user_id_local_date"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_lesson_id"), table_name="attempts")
+    op.drop_table("attempts")
+    op.drop_table("topic_choices")
+    op.drop_table("streaks")
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(
+        "uq_lessons_current_daily",
+        table_name="lessons",
+        postgresql_where=sa.text("kind = 'daily' AND superseded_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_lessons_user_id_local_date"), table_name="lessons")
+    op.drop_index(op.f("ix_lessons_content_id"), table_name="lessons")
+    op.drop_table("lessons")
+    op.drop_index(op.f("ix_league_members_group_id"), table_name="league_members")
+    op.drop_table("league_members")
+    op.drop_table("entitlements")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("lesson_contents")
+    op.drop_index(
+        "ix_league_weeks_open",
+        table_name="league_weeks",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_table("league_weeks")
