@@ -10,10 +10,15 @@ from dayleaf.auth.router import router as auth_router
 from dayleaf.context import AppContext
 from dayleaf.error_handlers import add_error_handlers
 from dayleaf.errors import ErrorResponse
+from dayleaf.events.listener import run_event_listener
+from dayleaf.events.router import router as events_router
+from dayleaf.friends.router import router as friends_router
 from dayleaf.health import router as health_router
 from dayleaf.home.router import router as home_router
 from dayleaf.lessons.router import router as lessons_router
 from dayleaf.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dayleaf.notifications.router import router as notifications_router
+from dayleaf.reports.router import router as reports_router
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dayleaf.users.router import router as users_router
@@ -24,11 +29,17 @@ ROUTERS = [
     attempts_router,
     users_router,
     auth_router,
+    friends_router,
+    notifications_router,
+    reports_router,
+    events_router,
     health_router,
 ]
 
 # Entered in order when the process starts, and exited in reverse order when it stops.
-LIFESPANS: list[Callable[[FastAPI], AbstractAsyncContextManager[None]]] = []
+LIFESPANS: list[Callable[[FastAPI], AbstractAsyncContextManager[None]]] = [
+    run_event_listener,
+]
 
 
 @asynccontextmanager

@@ -42,6 +42,19 @@ class ErrorCode(StrEnum):
     INVALID_ANSWERS = "invalid_answers", 422
     ATTEMPT_CONFLICT = "attempt_conflict", 409
 
+    # Friends
+    INVALID_FRIEND_CODE = "invalid_friend_code", 422
+    OWN_FRIEND_CODE = "own_friend_code", 422
+    FRIEND_CODE_NOT_FOUND = "friend_code_not_found", 404
+    FRIEND_REQUEST_EXISTS = "friend_request_exists", 409
+    FRIEND_REQUEST_NOT_FOUND = "friend_request_not_found", 404
+    ALREADY_FRIENDS = "already_friends", 409
+    NOT_FRIENDS = "not_friends", 404
+    FRIEND_LIMIT_REACHED = "friend_limit_reached", 409
+    OTHER_FRIEND_LIMIT_REACHED = "other_friend_limit_reached", 409
+    USER_BLOCKED = "user_blocked", 409
+    ALREADY_CHEERED = "already_cheered", 409
+
     # Premium
     PREMIUM_REQUIRED = "premium_required", 403
 

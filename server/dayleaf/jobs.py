@@ -8,6 +8,8 @@ import structlog
 
 from dayleaf.auth.jobs import delete_expired_sessions
 from dayleaf.context import AppContext
+from dayleaf.friends.cheers import delete_old_cheers
+from dayleaf.notifications.jobs import delete_expired_pushes, send_android_pushes, send_ios_pushes
 from dayleaf.rate_limits.jobs import delete_expired_counters
 
 logger = structlog.get_logger()
@@ -21,6 +23,10 @@ class Job:
 
 
 JOBS = [
+    Job("send_ios_pushes", timedelta(seconds=2), send_ios_pushes),
+    Job("send_android_pushes", timedelta(seconds=2), send_android_pushes),
+    Job("delete_expired_pushes", timedelta(hours=1), delete_expired_pushes),
+    Job("delete_old_cheers", timedelta(hours=6), delete_old_cheers),
     Job("delete_expired_sessions", timedelta(hours=6), delete_expired_sessions),
     Job("delete_expired_counters", timedelta(minutes=10), delete_expired_counters),
 ]

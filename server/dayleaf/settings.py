@@ -6,6 +6,8 @@ from pydantic import AfterValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dayleaf.auth.settings import SessionSettings
+from dayleaf.friends.settings import InvitationSettings
+from dayleaf.notifications.settings import PushSettings
 
 
 def strip_trailing_slash(url: str) -> str:
@@ -27,6 +29,8 @@ class ServerSettings(BaseSettings):
 class Settings(
     ServerSettings,
     SessionSettings,
+    InvitationSettings,
+    PushSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 

@@ -9,10 +9,12 @@ from dayleaf.app import create_app
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.services import Services
 from dayleaf.settings import Settings
+from dev.push import router as push_router
 from dev.router import router as control_router
 
 DEV_ROUTERS = [
     control_router,
+    push_router,
 ]
 
 # Loopback and private IPv4 origins, from which the browser preview is served.

@@ -1,11 +1,14 @@
 """The stand-ins that development and tests pass to the application."""
 
 from dayleaf.clock import Clock
+from dayleaf.integrations.push import DevicePlatform
 from dayleaf.services import Services
 from dayleaf.settings import Settings
+from dev.push import FakePushSender
 
 
 def create_dev_services(settings: Settings, clock: Clock) -> Services:
     return Services(
         clock=clock,
+        push_senders={platform: FakePushSender() for platform in DevicePlatform},
     )

@@ -1,1 +1,5 @@
-pytest_plugins = ["tests.support.application", "tests.support.factories"]
+pytest_plugins = [
+    "tests.support.application",
+    "tests.support.factories",
+    "tests.support.friends",
+]

@@ -9,6 +9,11 @@ from typing import Protocol
 PUSH_REQUEST_TIMEOUT_SECONDS = 10.0
 
 
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
 class ApnsEnvironment(StrEnum):
     PRODUCTION = "production"
     SANDBOX = "sandbox"

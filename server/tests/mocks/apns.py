@@ -38,6 +38,7 @@ class MockApns:
         self.scripted_errors = deque()
         # A connection that receives data while this is set never responds again.
         self.is_hanging = False
+        self.has_hung = asyncio.Event()
         self.sender = None
         self.writers = []
 
@@ -48,6 +49,7 @@ class MockApns:
         headers_by_stream, body_by_stream = {}, defaultdict(bytes)
         while data := await reader.read(65536):
             if self.is_hanging:
+                self.has_hung.set()
                 await reader.read()
                 break
             for event in connection.receive_data(data):

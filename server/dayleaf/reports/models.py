@@ -1,0 +1,39 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dayleaf.database import Base, UserId, UuidPrimaryKey
+
+
+class ReportTargetType(StrEnum):
+    USER = "user"
+
+
+class ReportReason(StrEnum):
+    OFFENSIVE_NAME = "offensive_name"
+    UNWANTED_CONTACT = "unwanted_contact"
+    IMPERSONATION = "impersonation"
+    OTHER = "other"
+
+
+class Report(Base):
+    """One reporter's latest complaint about one target."""
+
+    __tablename__ = "reports"
+    __table_args__ = (UniqueConstraint("reporter_id", "target_type", "target_id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    reporter_id: Mapped[UserId]
+    target_type: Mapped[ReportTargetType]
+    target_id: Mapped[UUID]
+    # Set for a user target, so that deleting that account deletes the report.
+    reported_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    reason: Mapped[ReportReason]
+    # The target's text when it was reported; a display name can change afterwards.
+    reported_text: Mapped[str]
+    created_at: Mapped[datetime]
