@@ -136,6 +136,36 @@ def upgrade() -> None:
         sa.UniqueConstraint("friend_code", name=op.f("uq_users_friend_code")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "cheers",
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_seen", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_cheers_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["users.id"], name=op.f("fk_cheers_to_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("from_id", "to_id", "date", name=op.f("pk_cheers")),
+    )
+    op.create_index(op.f("ix_cheers_to_id"), "cheers", ["to_id"], unique=False)
+    op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("premium", sa.Boolean(), nullable=False),
@@ -150,6 +180,56 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "friendships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("addressee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="friendshipstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "requester_id <> addressee_id", name=op.f("ck_friendships_distinct_users")
+        ),
+        sa.ForeignKeyConstraint(
+            ["addressee_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_addressee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_requester_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friendships")),
+    )
+    op.create_index(
+        op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False
+    )
+    op.create_index(
+        "uq_friendships_user_pair",
+        "friendships",
+        [
+            sa.literal_column("least(requester_id, addressee_id)"),
+            sa.literal_column("greatest(requester_id, addressee_id)"),
+        ],
+        unique=True,
     )
     op.create_table(
         "league_members",
@@ -255,6 +335,52 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind = 'daily' AND superseded_at IS NULL"),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("user", name="reporttargettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "offensive_name",
+                "unwanted_contact",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reported_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"],
+            ["users.id"],
+            name=op.f("fk_reports_reported_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_type",
+            "target_id",
+            name=op.f("uq_reports_reporter_id_target_type_target_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -337,6 +463,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "apns_environment",
+            sa.Enum("production", "sandbox", name="apnsenvironment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_device_tokens_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "quiz_questions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lesson_id", sa.Uuid(), nullable=False),
@@ -354,10 +511,55 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_quiz_questions")),
         sa.UniqueConstraint("lesson_id", "order", name=op.f("uq_quiz_questions_lesson_id_order")),
     )
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_token_id", sa.Uuid(), nullable=False),
+        sa.Column("friendship_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_token_id"],
+            ["device_tokens.id"],
+            name=op.f("fk_push_deliveries_device_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["friendship_id"],
+            ["friendships.id"],
+            name=op.f("fk_push_deliveries_friendship_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_device_token_id"),
+        "push_deliveries",
+        ["device_token_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_friendship_id"), "push_deliveries", ["friendship_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_next_attempt_at"),
+        "push_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_push_deliveries_next_attempt_at"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_friendship_id"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_device_token_id"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")
     op.drop_table("quiz_questions")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_attempts_user_id_points_week_start"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_local_date"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_lesson_id"), table_name="attempts")
@@ -366,6 +568,8 @@ def downgrade() -> None:
     op.drop_table("streaks")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(
         "uq_lessons_current_daily",
         table_name="lessons",
@@ -376,7 +580,15 @@ def downgrade() -> None:
     op.drop_table("lessons")
     op.drop_index(op.f("ix_league_members_group_id"), table_name="league_members")
     op.drop_table("league_members")
+    op.drop_index("uq_friendships_user_pair", table_name="friendships")
+    op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
+    op.drop_table("friendships")
     op.drop_table("entitlements")
+    op.drop_index(op.f("ix_cheers_to_id"), table_name="cheers")
+    op.drop_table("cheers")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_table("lesson_contents")
