@@ -22,6 +22,9 @@ from dayleaf.reports.router import router as reports_router
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dayleaf.users.router import router as users_router
+from dayleaf.web.app_links import router as app_links_router
+from dayleaf.web.deletion_router import router as deletion_pages_router
+from dayleaf.web.router import router as pages_router
 
 ROUTERS = [
     home_router,
@@ -34,6 +37,9 @@ ROUTERS = [
     reports_router,
     events_router,
     health_router,
+    pages_router,
+    deletion_pages_router,
+    app_links_router,
 ]
 
 # Entered in order when the process starts, and exited in reverse order when it stops.

@@ -31,6 +31,15 @@ class ErrorCode(StrEnum):
     INVALID_PASSWORD = "invalid_password", 422
     INVALID_CREDENTIALS = "invalid_credentials", 401
     EMAIL_TAKEN = "email_taken", 409
+    WRONG_CODE = "wrong_code", 422
+    CODE_EXPIRED = "code_expired", 410
+    TOO_MANY_WRONG_CODES = "too_many_wrong_codes", 410
+    LINK_EXPIRED = "link_expired", 410
+    OTHER_ACCOUNT = "other_account", 409
+    EMAIL_PROOF_REQUIRED = "email_proof_required", 403
+    INVALID_IDENTITY_TOKEN = "invalid_identity_token", 422
+    IDENTITY_EMAIL_MISSING = "identity_email_missing", 422
+    IDENTITY_UNAVAILABLE = "identity_unavailable", 503
     INVALID_TIMEZONE = "invalid_timezone", 422
     INVALID_DISPLAY_NAME = "invalid_display_name", 422
     OFFENSIVE_DISPLAY_NAME = "offensive_display_name", 422

@@ -6,7 +6,9 @@ from datetime import timedelta
 
 import structlog
 
-from dayleaf.auth.jobs import delete_expired_sessions
+from dayleaf.auth.identity_links import revoke_apple_tokens
+from dayleaf.auth.jobs import delete_expired_challenges, delete_expired_sessions
+from dayleaf.auth.mail_delivery import deliver_due_mail
 from dayleaf.context import AppContext
 from dayleaf.friends.cheers import delete_old_cheers
 from dayleaf.notifications.jobs import delete_expired_pushes, send_android_pushes, send_ios_pushes
@@ -27,6 +29,9 @@ JOBS = [
     Job("send_android_pushes", timedelta(seconds=2), send_android_pushes),
     Job("delete_expired_pushes", timedelta(hours=1), delete_expired_pushes),
     Job("delete_old_cheers", timedelta(hours=6), delete_old_cheers),
+    Job("deliver_due_mail", timedelta(seconds=15), deliver_due_mail),
+    Job("revoke_apple_tokens", timedelta(minutes=1), revoke_apple_tokens),
+    Job("delete_expired_challenges", timedelta(minutes=10), delete_expired_challenges),
     Job("delete_expired_sessions", timedelta(hours=6), delete_expired_sessions),
     Job("delete_expired_counters", timedelta(minutes=10), delete_expired_counters),
 ]

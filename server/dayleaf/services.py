@@ -3,7 +3,15 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from dayleaf.auth.providers import (
+    create_apple_token_client,
+    create_identity_verifiers,
+    create_mailer,
+)
 from dayleaf.clock import Clock, SystemClock
+from dayleaf.integrations.apple_tokens import AppleTokenClient
+from dayleaf.integrations.identity_tokens import IdentityProviderName, IdentityVerifier
+from dayleaf.integrations.mailer import Mailer
 from dayleaf.integrations.push import DevicePlatform, PushSender
 from dayleaf.notifications.senders import create_push_senders
 from dayleaf.settings import Settings
@@ -12,11 +20,17 @@ from dayleaf.settings import Settings
 @dataclass(frozen=True, kw_only=True)
 class Services:
     clock: Clock
+    mailer: Mailer
+    identity_verifiers: Mapping[IdentityProviderName, IdentityVerifier]
+    apple_tokens: AppleTokenClient | None
     push_senders: Mapping[DevicePlatform, PushSender]
 
 
 def create_production_services(settings: Settings) -> Services:
     return Services(
         clock=SystemClock(),
+        mailer=create_mailer(settings),
+        identity_verifiers=create_identity_verifiers(settings),
+        apple_tokens=create_apple_token_client(settings),
         push_senders=create_push_senders(settings),
     )

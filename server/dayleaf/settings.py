@@ -5,9 +5,10 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from dayleaf.auth.settings import SessionSettings
+from dayleaf.auth.settings import IdentitySettings, MailSettings, SessionSettings
 from dayleaf.friends.settings import InvitationSettings
 from dayleaf.notifications.settings import PushSettings
+from dayleaf.web.settings import WebSettings
 
 
 def strip_trailing_slash(url: str) -> str:
@@ -29,6 +30,9 @@ class ServerSettings(BaseSettings):
 class Settings(
     ServerSettings,
     SessionSettings,
+    MailSettings,
+    IdentitySettings,
+    WebSettings,
     InvitationSettings,
     PushSettings,
 ):

@@ -9,11 +9,13 @@ from dayleaf.app import create_app
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.services import Services
 from dayleaf.settings import Settings
+from dev.mailbox import router as mailbox_router
 from dev.push import router as push_router
 from dev.router import router as control_router
 
 DEV_ROUTERS = [
     control_router,
+    mailbox_router,
     push_router,
 ]
 

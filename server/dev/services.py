@@ -1,14 +1,20 @@
 """The stand-ins that development and tests pass to the application."""
 
 from dayleaf.clock import Clock
+from dayleaf.integrations.identity_tokens import IdentityProviderName
 from dayleaf.integrations.push import DevicePlatform
 from dayleaf.services import Services
 from dayleaf.settings import Settings
+from dev.fake_identity import FakeAppleTokenClient, FakeIdentityVerifier
+from dev.mailbox import FakeMailer
 from dev.push import FakePushSender
 
 
 def create_dev_services(settings: Settings, clock: Clock) -> Services:
     return Services(
         clock=clock,
+        mailer=FakeMailer(),
+        identity_verifiers=dict.fromkeys(IdentityProviderName, FakeIdentityVerifier()),
+        apple_tokens=FakeAppleTokenClient(),
         push_senders={platform: FakePushSender() for platform in DevicePlatform},
     )

@@ -9,6 +9,10 @@ DEV_DEFAULTS: dict[str, Any] = {
     "database_url": "postgresql:///dayleaf_dev",
     "public_url": f"http://localhost:{os.environ.get('PORT') or 8000}",
     "session_secret": "development-only-session-secret-0123456789",
+    "smtp_host": "localhost",
+    "mail_sender": "Dayleaf <hello@example.com>",
+    "operator_name": "Dayleaf Development",
+    "support_email": "support@example.com",
 }
 
 

@@ -2,4 +2,5 @@ pytest_plugins = [
     "tests.support.application",
     "tests.support.factories",
     "tests.support.friends",
+    "tests.support.sign_in",
 ]

@@ -27,3 +27,17 @@ async def get_current_user(authentication: CurrentSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_optional_session(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    context: Context,
+    database: Database,
+) -> Authentication | None:
+    """A request without a token is a guest's; one with an invalid token is still refused."""
+    return await get_current_session(credentials, context, database) if credentials else None
+
+
+OptionalSession = Annotated[Authentication | None, Depends(get_optional_session)]

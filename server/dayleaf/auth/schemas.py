@@ -1,9 +1,11 @@
+import unicodedata
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
 from dayleaf.errors import ErrorCode, create_field_error
+from dayleaf.integrations.identity_tokens import IdentityProviderName
 from dayleaf.languages import Language
 from dayleaf.schemas import RequestModel, ResponseModel, TimeZoneName
 from dayleaf.users.schemas import UserResponse
@@ -35,15 +37,25 @@ def validate_password(password: str) -> str:
     return password
 
 
+def extract_digits(text: str) -> str:
+    """Keep the digits of any script, as ASCII, and drop spaces, dashes and other characters."""
+    return "".join(str(unicodedata.decimal(digit)) for digit in text if digit.isdecimal())
+
+
 EmailAddress = Annotated[str, AfterValidator(normalize_email)]
 Password = Annotated[str, AfterValidator(validate_password)]
 
 
-class SignUpRequest(RequestModel):
-    email: EmailAddress
-    password: Password
+class NewAccountDefaults(RequestModel):
+    """The device's settings, used only if the request creates an account."""
+
     language: Language
     timezone: TimeZoneName
+
+
+class SignUpRequest(NewAccountDefaults):
+    email: EmailAddress
+    password: Password
 
 
 class SignInRequest(RequestModel):
@@ -51,6 +63,39 @@ class SignInRequest(RequestModel):
     password: str = Field(max_length=MAX_PASSWORD_LENGTH)
 
 
+class CodeRequest(RequestModel):
+    email: EmailAddress
+    language: Language
+
+
+class CodeVerificationRequest(NewAccountDefaults):
+    email: EmailAddress
+    code: Annotated[str, Field(max_length=64), AfterValidator(extract_digits)]
+
+
+class LinkVerificationRequest(NewAccountDefaults):
+    token: str
+
+
+class IdentitySignInRequest(NewAccountDefaults):
+    provider: IdentityProviderName
+    identity_token: str = Field(max_length=8192)
+    nonce: str = Field(
+        min_length=32, max_length=128, description="The token's nonce is its SHA-256 hex digest."
+    )
+    authorization_code: str | None = Field(default=None, max_length=1024, description="Apple only.")
+
+
+class PasswordRequest(RequestModel):
+    password: Password
+
+
 class SessionResponse(ResponseModel):
     session_token: str
     user: UserResponse
+
+
+class ProofResponse(SessionResponse):
+    were_credentials_removed: bool = Field(
+        description="The address was unverified, so its password and other sessions were removed."
+    )

@@ -1,17 +1,21 @@
-"""Password sign-up and sign-in."""
+"""Password sign-up, sign-in and replacement."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dayleaf.auth.models import UserSession
 from dayleaf.auth.passwords import hash_password, verify_password
 from dayleaf.auth.schemas import SessionResponse, SignInRequest, SignUpRequest
-from dayleaf.auth.sessions import create_session
+from dayleaf.auth.sessions import Authentication, create_session, revoke_sessions
 from dayleaf.auth.settings import SessionSettings
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.users.locking import lock_user
 from dayleaf.users.models import User
 from dayleaf.users.service import create_user, load_user_response
+
+EMAIL_PROOF_LIFETIME = timedelta(minutes=15)
 
 
 async def register_user(
@@ -43,6 +47,25 @@ async def authenticate_password(database: AsyncSession, body: SignInRequest) -> 
         if user is not None:
             return user
     raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+
+
+async def replace_password(
+    database: AsyncSession, authentication: Authentication, password: str, current_time: datetime
+) -> None:
+    """Set the password and end the user's other sessions."""
+    user, session_id = authentication.user, authentication.session_id
+    await database.commit()
+    password_hash = await hash_password(password)
+    await lock_user(database, user.id)
+    proven_at = await database.scalar(
+        select(UserSession.email_proven_at).where(UserSession.id == session_id)
+    )
+    if proven_at is None or current_time - proven_at >= EMAIL_PROOF_LIFETIME:
+        raise ApiError(
+            ErrorCode.EMAIL_PROOF_REQUIRED, "verify a code or link in this session first"
+        )
+    user.password_hash = password_hash
+    await revoke_sessions(database, user.id, kept_session_id=session_id)
 
 
 async def start_session(

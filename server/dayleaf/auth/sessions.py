@@ -48,11 +48,20 @@ def decode_session_token(settings: SessionSettings, token: str) -> UUID:
 
 
 async def create_session(
-    database: AsyncSession, settings: SessionSettings, user_id: UUID, current_time: datetime
+    database: AsyncSession,
+    settings: SessionSettings,
+    user_id: UUID,
+    current_time: datetime,
+    *,
+    email_proven_at: datetime | None = None,
 ) -> str:
     """Store a new session and return its token."""
     session = UserSession(
-        id=uuid4(), user_id=user_id, created_at=current_time, last_used_at=current_time
+        id=uuid4(),
+        user_id=user_id,
+        created_at=current_time,
+        last_used_at=current_time,
+        email_proven_at=email_proven_at,
     )
     database.add(session)
     await database.execute(
@@ -88,10 +97,16 @@ async def record_session_use(
 
 
 async def revoke_sessions(
-    database: AsyncSession, user_id: UUID, session_id: UUID | None = None
+    database: AsyncSession,
+    user_id: UUID,
+    session_id: UUID | None = None,
+    *,
+    kept_session_id: UUID | None = None,
 ) -> None:
-    """Delete one session of the user, or all of them when `session_id` is None."""
-    statement = delete(UserSession).where(UserSession.user_id == user_id)
+    """Delete one session of the user, or all but `kept_session_id` when `session_id` is None."""
+    statement = delete(UserSession).where(
+        UserSession.user_id == user_id, UserSession.id != kept_session_id
+    )
     if session_id is not None:
         statement = statement.where(UserSession.id == session_id)
     for revoked_id in await database.scalars(statement.returning(UserSession.id)):

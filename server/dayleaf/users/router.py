@@ -1,7 +1,9 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from dayleaf.auth.dependencies import CurrentUser
-from dayleaf.dependencies import CurrentTime, Database
+from dayleaf.auth.identity_links import revoke_apple_tokens
+from dayleaf.dependencies import Context, CurrentTime, Database
+from dayleaf.users.deletion import delete_account
 from dayleaf.users.schemas import UserResponse, UserUpdateRequest
 from dayleaf.users.service import load_user_response, update_profile
 
@@ -19,3 +21,15 @@ async def update_me(
 ) -> UserResponse:
     await update_profile(database, user, body, current_time)
     return await load_user_response(database, user)
+
+
+@router.delete("", status_code=204)
+async def delete_me(
+    user: CurrentUser,
+    context: Context,
+    database: Database,
+    background_tasks: BackgroundTasks,
+    current_time: CurrentTime,
+) -> None:
+    await delete_account(database, user, current_time)
+    background_tasks.add_task(revoke_apple_tokens, context)
