@@ -10,6 +10,52 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "apple_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
+    )
+    op.create_table(
+        "email_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in",
+                "verification",
+                "deletion",
+                name="challengepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en", "he", "es", "de", "fr", "pt", name="language", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_delivery_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("wrong_code_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_challenges")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_challenges_token_hash")),
+    )
+    op.create_index(op.f("ix_email_challenges_email"), "email_challenges", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_email_challenges_next_delivery_at"),
+        "email_challenges",
+        ["next_delivery_at"],
+        unique=False,
+    )
+    op.create_table(
         "league_weeks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -103,6 +149,12 @@ def upgrade() -> None:
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "used_nonces",
+        sa.Column("nonce_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_used_nonces")),
     )
     op.create_table(
         "users",
@@ -231,6 +283,22 @@ def upgrade() -> None:
         ],
         unique=True,
     )
+    op.create_table(
+        "identity_links",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovidername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identity_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identity_links")),
+    )
+    op.create_index(op.f("ix_identity_links_user_id"), "identity_links", ["user_id"], unique=False)
     op.create_table(
         "league_members",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -386,6 +454,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email_proven_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
         ),
@@ -580,6 +649,8 @@ def downgrade() -> None:
     op.drop_table("lessons")
     op.drop_index(op.f("ix_league_members_group_id"), table_name="league_members")
     op.drop_table("league_members")
+    op.drop_index(op.f("ix_identity_links_user_id"), table_name="identity_links")
+    op.drop_table("identity_links")
     op.drop_index("uq_friendships_user_pair", table_name="friendships")
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
@@ -590,6 +661,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("users")
+    op.drop_table("used_nonces")
     op.drop_table("rate_limit_counters")
     op.drop_table("lesson_contents")
     op.drop_index(
@@ -598,3 +670,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.drop_table("league_weeks")
+    op.drop_index(op.f("ix_email_challenges_next_delivery_at"), table_name="email_challenges")
+    op.drop_index(op.f("ix_email_challenges_email"), table_name="email_challenges")
+    op.drop_table("email_challenges")
+    op.drop_table("apple_revocations")
