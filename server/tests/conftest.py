@@ -1,5 +1,6 @@
 pytest_plugins = [
     "tests.support.application",
+    "tests.support.events",
     "tests.support.factories",
     "tests.support.friends",
     "tests.support.sign_in",
