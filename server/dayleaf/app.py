@@ -15,9 +15,11 @@ from dayleaf.events.router import router as events_router
 from dayleaf.friends.router import router as friends_router
 from dayleaf.health import router as health_router
 from dayleaf.home.router import router as home_router
+from dayleaf.leagues.router import router as leagues_router
 from dayleaf.lessons.router import router as lessons_router
 from dayleaf.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dayleaf.notifications.router import router as notifications_router
+from dayleaf.progress.router import router as progress_router
 from dayleaf.reports.router import router as reports_router
 from dayleaf.services import Services
 from dayleaf.settings import Settings
@@ -30,6 +32,8 @@ ROUTERS = [
     home_router,
     lessons_router,
     attempts_router,
+    leagues_router,
+    progress_router,
     users_router,
     auth_router,
     friends_router,

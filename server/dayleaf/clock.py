@@ -19,7 +19,10 @@ def get_local_date(instant: datetime, timezone: str) -> date:
     return instant.astimezone(ZoneInfo(timezone)).date()
 
 
+def get_monday(day: date) -> date:
+    return day - timedelta(days=day.weekday())
+
+
 def get_week_start(instant: datetime) -> date:
     """Return the Monday of the UTC week that contains `instant`."""
-    utc_date = instant.astimezone(UTC).date()
-    return utc_date - timedelta(days=utc_date.weekday())
+    return get_monday(instant.astimezone(UTC).date())

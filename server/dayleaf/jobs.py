@@ -11,6 +11,7 @@ from dayleaf.auth.jobs import delete_expired_challenges, delete_expired_sessions
 from dayleaf.auth.mail_delivery import deliver_due_mail
 from dayleaf.context import AppContext
 from dayleaf.friends.cheers import delete_old_cheers
+from dayleaf.leagues.jobs import close_finished_weeks
 from dayleaf.notifications.jobs import delete_expired_pushes, send_android_pushes, send_ios_pushes
 from dayleaf.rate_limits.jobs import delete_expired_counters
 
@@ -25,6 +26,7 @@ class Job:
 
 
 JOBS = [
+    Job("close_finished_weeks", timedelta(minutes=1), close_finished_weeks),
     Job("send_ios_pushes", timedelta(seconds=2), send_ios_pushes),
     Job("send_android_pushes", timedelta(seconds=2), send_android_pushes),
     Job("delete_expired_pushes", timedelta(hours=1), delete_expired_pushes),

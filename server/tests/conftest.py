@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.support.factories",
     "tests.support.friends",
     "tests.support.sign_in",
+    "tests.support.leagues",
 ]

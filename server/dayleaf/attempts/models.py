@@ -24,6 +24,7 @@ class Attempt(Base):
     answers: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     correct_count: Mapped[int]
     points: Mapped[int]
+    is_retake: Mapped[bool] = mapped_column(default=False)
     completed_at: Mapped[datetime]
     # The date of `completed_at` in the time zone that was sent with the attempt.
     local_date: Mapped[date]

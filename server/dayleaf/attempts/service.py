@@ -15,6 +15,7 @@ from dayleaf.attempts.schemas import AttemptRequest, AttemptResponse
 from dayleaf.attempts.streaks import build_streak_response, record_completed_date
 from dayleaf.clock import get_local_date, get_week_start
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.leagues.membership import record_league_points
 from dayleaf.lessons.models import Lesson, LessonStatus, QuizQuestion
 from dayleaf.lessons.queries import CAN_EARN_POINTS
 from dayleaf.users.locking import lock_user
@@ -84,11 +85,14 @@ async def submit_attempt(
             answers=body.answers,
             correct_count=correct_count,
             points=points,
+            is_retake=is_retake,
             completed_at=completed_at,
             local_date=get_local_date(completed_at, body.timezone),
             points_week_start=week_start,
         )
-        await store_attempt(database, attempt, is_retake=is_retake)
+        await store_attempt(database, attempt)
+        if points:
+            await record_league_points(database, user, week_start)
         weekly_points += points
 
     streak = await record_completed_date(database, user.id, attempt.local_date)
@@ -116,13 +120,13 @@ async def load_latest_attempt_time(database: AsyncSession, user_id: UUID) -> dat
     return (await database.execute(statement)).scalar_one()
 
 
-async def store_attempt(database: AsyncSession, attempt: Attempt, *, is_retake: bool) -> None:
+async def store_attempt(database: AsyncSession, attempt: Attempt) -> None:
     database.add(attempt)
     try:
         await database.flush()
     except IntegrityError:
         raise ApiError(ErrorCode.ATTEMPT_CONFLICT, "id belongs to another attempt") from None
-    if not is_retake:
+    if not attempt.is_retake:
         await database.execute(
             COMPLETE_LESSON,
             {

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.languages import Language
+from dayleaf.leagues.membership import apply_league_setting
 from dayleaf.lessons.superseding import supersede_outdated_lessons
 from dayleaf.topics import TopicKey
 from dayleaf.users.display_names import suggest_display_name
@@ -60,6 +61,8 @@ async def update_profile(
     is_language_changed = body.language not in (None, user.language)
     for name, value in body.model_dump(exclude_none=True, exclude={"topic_keys"}).items():
         setattr(user, name, value)
+    if body.league_enabled is not None:
+        await apply_league_setting(database, user, current_time)
 
     dropped_topic_keys: set[TopicKey] = set()
     if body.topic_keys is not None:

@@ -1,0 +1,127 @@
+"""Places users in groups and keeps their points current. Callers hold the user's lock."""
+
+from datetime import date, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.attempts.queries import select_reach_time, select_weekly_points
+from dayleaf.clock import get_week_start
+from dayleaf.events.publisher import publish_event
+from dayleaf.events.schemas import LeagueChangedEvent
+from dayleaf.leagues.models import LeagueMember, LeagueWeek
+from dayleaf.leagues.queries import SELECT_STANDINGS, Peer, read_standing
+from dayleaf.leagues.rules import GROUP_SIZE, get_tier
+from dayleaf.users.models import User
+
+PEER_IDS = (
+    select(func.array_agg(Peer.user_id))
+    .where(Peer.group_id == LeagueMember.group_id)
+    .correlate(LeagueMember)
+    .scalar_subquery()
+)
+
+UPDATE_POINTS = (
+    update(LeagueMember)
+    .where(
+        LeagueMember.user_id == bindparam("member_id"),
+        LeagueMember.week_start == bindparam("week"),
+        LeagueMember.final_rank.is_(None),
+    )
+    .values(
+        weekly_points=select_weekly_points(bindparam("member_id"), bindparam("week")),
+        reached_at=select_reach_time(bindparam("member_id"), bindparam("week")),
+    )
+    .returning(PEER_IDS)
+    .execution_options(synchronize_session=False)
+)
+
+SELECT_LAST_GROUP = (
+    select(
+        LeagueWeek.group_id,
+        LeagueWeek.group_number,
+        LeagueWeek.closed_at,
+        select(func.array_agg(LeagueMember.user_id))
+        .where(LeagueMember.group_id == LeagueWeek.group_id)
+        .label("member_ids"),
+    )
+    .where(LeagueWeek.week_start == bindparam("week_start"), LeagueWeek.tier == bindparam("tier"))
+    .order_by(LeagueWeek.group_number.desc())
+    .limit(1)
+    # Keeps the closing job away from the group until the new member is committed.
+    .with_for_update(read=True, of=LeagueWeek)
+)
+
+
+async def record_league_points(database: AsyncSession, user: User, week_start: date) -> None:
+    """Copy the user's weekly points, which are not 0, to their group, joining one if needed."""
+    if not user.league_enabled:
+        return
+    member_ids = await database.scalar(UPDATE_POINTS, {"member_id": user.id, "week": week_start})
+    if member_ids is None:
+        member_ids = await join_group(database, user.id, week_start)
+    await publish_event(database, member_ids, LeagueChangedEvent())
+
+
+async def join_group(database: AsyncSession, user_id: UUID, week_start: date) -> list[UUID]:
+    """Add the user to a group of their tier and return the ids of its members."""
+    standings = await database.execute(
+        SELECT_STANDINGS.limit(1), {"user_id": user_id, "week_start": week_start}
+    )
+    standing = read_standing(standings.first())
+    if standing is not None and standing.week_start == week_start:
+        # The week was closed while the attempt was in flight.
+        return []
+
+    group_id, member_ids = await reserve_group(database, week_start, get_tier(standing, week_start))
+    await database.execute(
+        insert(LeagueMember).values(
+            user_id=user_id,
+            week_start=week_start,
+            group_id=group_id,
+            weekly_points=select_weekly_points(user_id, week_start),
+            reached_at=select_reach_time(user_id, week_start),
+        )
+    )
+    return [*member_ids, user_id]
+
+
+async def reserve_group(
+    database: AsyncSession, week_start: date, tier: int
+) -> tuple[UUID, list[UUID]]:
+    """Return the id and members of a group with room, reserved until the transaction ends."""
+    await database.execute(select(func.pg_advisory_xact_lock(week_start.toordinal(), tier)))
+    result = await database.execute(SELECT_LAST_GROUP, {"week_start": week_start, "tier": tier})
+    last_group = result.first()
+    if last_group is not None and last_group.closed_at is None:
+        member_ids = last_group.member_ids or []
+        if len(member_ids) < GROUP_SIZE:
+            return last_group.group_id, member_ids
+
+    group_id = uuid4()
+    group_number = last_group.group_number + 1 if last_group else 1
+    await database.execute(
+        insert(LeagueWeek).values(
+            week_start=week_start, tier=tier, group_id=group_id, group_number=group_number
+        )
+    )
+    return group_id, []
+
+
+async def apply_league_setting(database: AsyncSession, user: User, current_time: datetime) -> None:
+    """Leave or rejoin this week's league according to `user.league_enabled`."""
+    week_start = get_week_start(current_time)
+    if user.league_enabled:
+        if await database.scalar(select(select_weekly_points(user.id, week_start))):
+            await record_league_points(database, user, week_start)
+        return
+
+    member_ids = await database.scalar(
+        delete(LeagueMember)
+        .where(LeagueMember.user_id == user.id, LeagueMember.week_start == week_start)
+        .returning(PEER_IDS)
+        .execution_options(synchronize_session=False)
+    )
+    await publish_event(database, member_ids or [], LeagueChangedEvent())
