@@ -510,6 +510,7 @@ def upgrade() -> None:
         sa.Column("answers", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("correct_count", sa.Integer(), nullable=False),
         sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("is_retake", sa.Boolean(), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column("points_week_start", sa.Date(), nullable=False),
