@@ -1,5 +1,6 @@
 """The structure of a lesson before it is stored, whether generated or read from the catalog."""
 
+import random
 import re
 import unicodedata
 from typing import Annotated
@@ -47,3 +48,13 @@ class LessonDraft(BaseModel):
     title: Line
     body: Annotated[NonBlankText, AfterValidator(normalize_paragraphs)]
     questions: list[QuestionDraft] = Field(min_length=3, max_length=5)
+
+
+def shuffle_options(question: QuestionDraft) -> QuestionDraft:
+    order = random.sample(range(OPTION_COUNT), OPTION_COUNT)
+    return question.model_copy(
+        update={
+            "options": [question.options[index] for index in order],
+            "correct_index": order.index(question.correct_index),
+        }
+    )
