@@ -12,6 +12,7 @@ from dayleaf.error_handlers import add_error_handlers
 from dayleaf.errors import ErrorResponse
 from dayleaf.events.listener import run_event_listener
 from dayleaf.events.router import router as events_router
+from dayleaf.friends.pages import router as invitation_router
 from dayleaf.friends.router import router as friends_router
 from dayleaf.health import router as health_router
 from dayleaf.home.router import router as home_router
@@ -37,6 +38,7 @@ ROUTERS = [
     users_router,
     auth_router,
     friends_router,
+    invitation_router,
     notifications_router,
     reports_router,
     events_router,

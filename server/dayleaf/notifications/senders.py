@@ -18,14 +18,14 @@ def create_push_senders(settings: PushSettings) -> dict[DevicePlatform, PushSend
     if (
         settings.apns_key_file
         and settings.apns_key_id
-        and settings.apns_team_id
-        and settings.apns_bundle_id
+        and settings.apple_team_id
+        and settings.apple_bundle_id
     ):
         credentials = ApnsCredentials(
-            team_id=settings.apns_team_id,
+            team_id=settings.apple_team_id,
             key_id=settings.apns_key_id,
             private_key=settings.apns_key_file.read_text(),
-            bundle_id=settings.apns_bundle_id,
+            bundle_id=settings.apple_bundle_id,
         )
         senders[DevicePlatform.IOS] = ApnsSender(
             credentials, create_apns_http_client(), APNS_BASE_URLS

@@ -7,17 +7,17 @@ from pydantic_settings import BaseSettings
 class PushSettings(BaseSettings):
     """A platform without credentials gets no pushes; its users still see cheers in the app."""
 
-    apns_key_file: FilePath | None = None
+    apple_bundle_id: str | None = None
+    apple_team_id: str | None = None
     apns_key_id: str | None = None
-    apns_team_id: str | None = None
-    apns_bundle_id: str | None = None
+    apns_key_file: FilePath | None = None
     fcm_service_account_file: FilePath | None = None
 
     @model_validator(mode="after")
-    def validate_apns_settings(self) -> Self:
-        values = [self.apns_key_file, self.apns_key_id, self.apns_team_id, self.apns_bundle_id]
-        if any(values) and not all(values):
+    def require_complete_apns_settings(self) -> Self:
+        key_values = [self.apns_key_id, self.apns_key_file]
+        if any(key_values) and not all([*key_values, self.apple_bundle_id, self.apple_team_id]):
             raise ValueError(
-                "APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID must be set together"
+                "APNs needs APNS_KEY_FILE, APNS_KEY_ID, APPLE_TEAM_ID and APPLE_BUNDLE_ID"
             )
         return self

@@ -5,9 +5,10 @@ from fastapi import APIRouter
 from dayleaf.auth.mail_delivery import SIGN_IN_LINK_PATH
 from dayleaf.dependencies import Context
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.friends.codes import INVITATION_PATH
 
 # Each is also a route of the app, and an Android intent filter in app.config.ts.
-APP_LINK_PATHS = [SIGN_IN_LINK_PATH]
+APP_LINK_PATHS = [SIGN_IN_LINK_PATH, INVITATION_PATH]
 
 router = APIRouter(prefix="/.well-known", include_in_schema=False)
 

@@ -100,6 +100,14 @@ async def test_sign_out_closes_only_that_sessions_socket(
     assert await receive_message(other_socket) == {"type": "league_changed"}
 
 
+async def test_account_deletion_closes_the_socket(subscribe, client, ada):
+    socket = await subscribe(ada.token)
+
+    await client.delete("/v1/me", headers=ada.headers)
+
+    assert await wait_for_close_code(socket) == 4401
+
+
 async def test_listener_recovers_after_the_database_refuses_connections(
     subscribe, database, database_url, ada, monkeypatch
 ):

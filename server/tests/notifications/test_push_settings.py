@@ -26,8 +26,8 @@ def test_key_files_give_a_sender_for_each_platform(tmp_path):
     settings = PushSettings(
         apns_key_file=tmp_path / "apns.p8",
         apns_key_id=CREDENTIALS.key_id,
-        apns_team_id=CREDENTIALS.team_id,
-        apns_bundle_id=CREDENTIALS.bundle_id,
+        apple_team_id=CREDENTIALS.team_id,
+        apple_bundle_id=CREDENTIALS.bundle_id,
         fcm_service_account_file=tmp_path / "fcm.json",
     )
 
