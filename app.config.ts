@@ -1,0 +1,50 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "app.dayleaf";
+
+const config: ExpoConfig = {
+  name: "Dayleaf",
+  slug: "dayleaf",
+  scheme: "dayleaf",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  // expo-updates only restarts the app; no update server is configured.
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
+      backgroundColor: "#087A43",
+    },
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-localization", { supportedLocales: ["en", "he", "es", "de", "fr", "pt"] }],
+    ["expo-audio", { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      "expo-notifications",
+      { icon: "./assets/images/notification-icon.png", color: "#087A43" },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash-icon.png",
+        imageWidth: 200,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#1C1917" },
+      },
+    ],
+  ],
+};
+
+export default config;

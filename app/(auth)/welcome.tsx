@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { LanguageButton } from "@/components/preferences/language-button";
+import { TextSizeButton } from "@/components/preferences/text-size-button";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { WelcomeHero } from "@/components/welcome/welcome-hero";
+import { useAppSelector } from "@/hooks/redux";
+import { useTranslation } from "@/hooks/use-translation";
+
+export default function WelcomeScreen(): ReactNode {
+  const { translate } = useTranslation();
+  const router = useRouter();
+  const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
+  return (
+    <Screen
+      footer={
+        <ScreenFooter>
+          <Button
+            label={translate("welcome.tryLesson")}
+            onPress={() => router.push("/sample")}
+          />
+          <Button
+            label={translate("welcome.signUpOrSignIn")}
+            variant="secondary"
+            onPress={() => router.push("/sign-up")}
+          />
+        </ScreenFooter>
+      }
+    >
+      <View className="flex-row justify-center gap-2">
+        <LanguageButton />
+        <TextSizeButton />
+      </View>
+      {hasSessionExpired && <Notice message={translate("welcome.sessionExpired")} />}
+      <WelcomeHero />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "@react-navigation/native";
+import { Stack } from "expo-router";
+import { hideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+
+import { AccountTasks } from "@/components/app/account-tasks";
+import { DirectionRestart } from "@/components/app/direction-restart";
+import { useAppSelector } from "@/hooks/redux";
+import { useTheme } from "@/hooks/use-theme";
+import { selectUser } from "@/store/slices/session";
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/crash-screen";
+
+// A screen opened by a link gets Home beneath it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactNode {
+  const user = useAppSelector(selectUser);
+  const hasTopics = user !== null && user.topic_keys.length > 0;
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === "dark" ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    void hideAsync();
+  }, []);
+
+  return (
+    <ThemeProvider
+      value={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+    >
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasTopics}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={user === null}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      {hasTopics && <AccountTasks key={user.id} />}
+      <DirectionRestart />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+
+import { DailyLesson } from "@/components/home/daily-lesson";
+import { SyncNotices } from "@/components/home/sync-notices";
+import { WeeklyStats } from "@/components/home/weekly-stats";
+import { WeekStrip } from "@/components/streak/week-strip";
+import { Card } from "@/components/ui/card";
+import type { HomeView } from "@/store/home-selectors";
+
+export function HomeContent({ home }: { home: HomeView }): ReactNode {
+  return (
+    <>
+      <DailyLesson home={home} />
+      <SyncNotices />
+      <Card className="py-3">
+        <WeekStrip today={home.today} completedDates={home.completedDates} />
+      </Card>
+      <WeeklyStats home={home} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { Companion } from "@/components/companion/companion";
+import { HeroCard } from "@/components/home/hero-card";
+import { LessonRow } from "@/components/home/lesson-row";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useAppSelector } from "@/hooks/redux";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslation } from "@/hooks/use-translation";
+import type { StreakState } from "@/lib/streak";
+
+type Props = {
+  status: "generating" | "failed" | "offline";
+  streak: StreakState;
+  onRetry: () => void;
+};
+
+export function PendingLessonCard({ status, streak, onRetry }: Props): ReactNode {
+  const { translate } = useTranslation();
+  const { colors } = useTheme();
+  const latestLesson = useAppSelector((state) => state.cache.lessons[0]);
+  const isGenerating = status === "generating";
+  return (
+    <>
+      <HeroCard
+        illustration={
+          <Companion
+            mood={isGenerating ? "thinking" : "idle"}
+            size={136}
+            streak={streak.current}
+          />
+        }
+        title={translate(`home.${status}Title`)}
+        message={translate(`home.${status}Message`)}
+      >
+        {isGenerating ? (
+          <ActivityIndicator
+            size="large"
+            color={colors.primary}
+            accessibilityLabel={translate("common.loading")}
+            className="h-14"
+          />
+        ) : (
+          <Button label={translate("common.tryAgain")} onPress={onRetry} />
+        )}
+      </HeroCard>
+      {status === "offline" && latestLesson && !streak.is_today_done && (
+        <>
+          <Text color="muted-foreground">{translate("home.offlineStreakHint")}</Text>
+          <LessonRow lesson={{ id: latestLesson.id, title: latestLesson.title }} />
+        </>
+      )}
+    </>
+  );
+}

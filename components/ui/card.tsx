@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+export const CARD_CLASS_NAME = "rounded-card border border-border bg-card";
+
+export function Card({ className = "", ...viewProps }: ViewProps): ReactNode {
+  return <View className={`${CARD_CLASS_NAME} p-4 ${className}`} {...viewProps} />;
+}

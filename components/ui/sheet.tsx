@@ -1,0 +1,115 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useTranslation } from "@/hooks/use-translation";
+
+const MIN_TOP_GAP = 12;
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
+
+function SheetBackground(): ReactNode {
+  return (
+    <View className="pointer-events-none absolute inset-0 rounded-t-sheet border-t border-border bg-background" />
+  );
+}
+
+type SurfaceProps = {
+  title: string;
+  /** Shown before the title, such as the companion. */
+  leading?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A bottom sheet as the whole of a route presented as a transparent modal. */
+export function SheetSurface({
+  title,
+  leading,
+  onClose,
+  children,
+}: SurfaceProps): ReactNode {
+  const { translate } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + MIN_TOP_GAP}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={null}
+          // The library's defaults would present the whole sheet as one English slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-3.5 px-5 pt-2"
+              style={{ paddingBottom: Math.max(insets.bottom, 20) }}
+              onAccessibilityEscape={onClose}
+            >
+              <View className="-mb-1.5 h-1 w-10 self-center rounded-full bg-border" />
+              <View className="flex-row items-center gap-3">
+                {leading}
+                <Text variant="heading" role="heading" maxScale={1.3} className="flex-1">
+                  {title}
+                </Text>
+                <View className="self-start">
+                  <IconButton
+                    icon="close"
+                    accessibilityLabel={translate("common.close")}
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A bottom sheet over the current screen, open for as long as it is mounted.
+ * iOS presents one modal at a time: for a second step, change this sheet's content.
+ */
+export function Sheet(props: SurfaceProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={props.onClose}
+    >
+      <SheetSurface {...props} />
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
+import { createHttpClient } from "@/lib/http-client";
+import { registerApp } from "@/register-app";
+
+import { FakePush } from "./fakePush";
+import type { PlatformSetup } from "./platform-setup";
+
+/* eslint-disable @typescript-eslint/no-require-imports -- each side crashes on the other platform when imported */
+const { services, Wrapper }: PlatformSetup =
+  Platform.OS === "web"
+    ? require("./preview").setUpPreview()
+    : require("./phone").setUpPhone();
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+registerApp(
+  {
+    ...services,
+    httpClient: createHttpClient(services.apiUrl),
+    push: new FakePush(),
+    storage: AsyncStorage,
+  },
+  Wrapper,
+);

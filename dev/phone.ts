@@ -1,0 +1,21 @@
+import Constants from "expo-constants";
+import { createDeviceAudioCache } from "@/services/device-audio-cache";
+import { createDeviceConnectivity } from "@/services/device-connectivity";
+import { deviceLayoutDirection } from "@/services/device-layout-direction";
+import { deviceTokenStorage } from "@/services/device-token-storage";
+
+import { API_PORT, type PlatformSetup } from "./platform-setup";
+
+export function setUpPhone(): PlatformSetup {
+  // The dev API runs on the computer that serves this bundle.
+  const hostname = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
+  return {
+    services: {
+      apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`,
+      audioCache: createDeviceAudioCache(),
+      connectivity: createDeviceConnectivity(),
+      layoutDirection: deviceLayoutDirection,
+      tokenStorage: deviceTokenStorage,
+    },
+  };
+}

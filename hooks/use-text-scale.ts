@@ -1,0 +1,18 @@
+import { useWindowDimensions } from "react-native";
+
+import { MAX_TEXT_SCALE, TEXT_SIZE_SCALES } from "@/constants/typography";
+import { useAppSelector } from "@/hooks/redux";
+
+const MIN_SCALED_WIDTH_FOR_COLUMNS = 340;
+
+/** Returns the larger of the app's and the system's text scale. */
+export function useTextScale(): number {
+  const textSize = useAppSelector((state) => state.preferences.textSize);
+  const { fontScale } = useWindowDimensions();
+  return Math.min(MAX_TEXT_SCALE, Math.max(TEXT_SIZE_SCALES[textSize], fontScale));
+}
+
+/** Returns true when the screen is too narrow, at this text scale, for side-by-side text. */
+export function useIsSingleColumn(): boolean {
+  return useWindowDimensions().width / useTextScale() < MIN_SCALED_WIDTH_FOR_COLUMNS;
+}

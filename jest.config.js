@@ -1,0 +1,29 @@
+process.env.TZ = "UTC";
+
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@gorhom",
+  "@reduxjs",
+  "d3-",
+  "immer",
+  "make-plural",
+  "nativewind",
+  "react-redux",
+  "standard-navigation",
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
+    modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dev/dist"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+  })),
+};

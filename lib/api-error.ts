@@ -1,0 +1,25 @@
+import type { ErrorCode } from "@/store/api/generated";
+
+/** `network_unavailable` covers every request that got no answer from the API itself. */
+export type ApiErrorCode = ErrorCode | "network_unavailable" | "session_changed";
+
+export type ApiError = {
+  code: ApiErrorCode;
+  /** The HTTP status; null when the API did not answer. */
+  status: number | null;
+  retryAfterSeconds?: number;
+};
+
+export function isApiError(error: unknown): error is ApiError {
+  return (
+    typeof error === "object" && error !== null && "code" in error && "status" in error
+  );
+}
+
+export function getErrorCode(error: unknown): ApiErrorCode | null {
+  return isApiError(error) ? error.code : null;
+}
+
+export function isNetworkError(error: unknown): boolean {
+  return getErrorCode(error) === "network_unavailable";
+}

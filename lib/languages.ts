@@ -1,0 +1,37 @@
+import type { Language } from "@/store/api/generated";
+
+export type Direction = "ltr" | "rtl";
+
+/** Each language's own name, which is never translated. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  he: "עברית",
+  es: "Español",
+  de: "Deutsch",
+  fr: "Français",
+  pt: "Português",
+};
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+
+function isLanguage(code: string): code is Language {
+  return code in LANGUAGE_NAMES;
+}
+
+/** Returns the first supported language among the device's BCP 47 `localeTags`. */
+export function resolveLanguage(localeTags: string[]): Language {
+  const codes = localeTags
+    .map((tag) => tag.toLowerCase().replace(/[-_].*/, ""))
+    // Android reports Hebrew by its withdrawn ISO 639 code.
+    .map((code) => (code === "iw" ? "he" : code));
+  return codes.find(isLanguage) ?? "en";
+}
+
+export function getDirection(language: Language): Direction {
+  return language === "he" ? "rtl" : "ltr";
+}
+
+/** Wraps `text` in FSI and PDI, so its direction cannot reorder the text around it. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}

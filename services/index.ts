@@ -1,0 +1,21 @@
+import type { AxiosInstance } from "axios";
+
+import type { AudioCache } from "./audio-cache";
+import type { Connectivity } from "./connectivity";
+import type { KeyValueStorage } from "./key-value-storage";
+import type { LayoutDirection } from "./layout-direction";
+import type { Push } from "./push";
+import type { TokenStorage } from "./token-storage";
+
+/** Everything the app needs from the phone and the network. An entry point supplies it. */
+export interface Services {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+  audioCache: AudioCache;
+  connectivity: Connectivity;
+  httpClient: AxiosInstance;
+  layoutDirection: LayoutDirection;
+  push: Push;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,560 @@
+import { baseApi as api } from "./base";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: () => ({ url: `/v1/home` }),
+    }),
+    createDailyLesson: build.mutation<
+      CreateDailyLessonApiResponse,
+      CreateDailyLessonApiArg
+    >({
+      query: () => ({ url: `/v1/lessons/daily`, method: "POST" }),
+    }),
+    getLesson: build.query<GetLessonApiResponse, GetLessonApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/lessons/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    createAttempt: build.mutation<
+      CreateAttemptApiResponse,
+      CreateAttemptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/attempts`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/v1/me` }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({ url: `/v1/me`, method: "PATCH", body: queryArg }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/sign-up`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/sign-in`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/v1/auth/sign-out`, method: "POST" }),
+    }),
+    listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+      query: () => ({ url: `/v1/friends` }),
+    }),
+    getFriendActivity: build.query<
+      GetFriendActivityApiResponse,
+      GetFriendActivityApiArg
+    >({
+      query: () => ({ url: `/v1/friends/activity` }),
+    }),
+    removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/friends/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    sendCheer: build.mutation<SendCheerApiResponse, SendCheerApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/friends/${encodeURIComponent(String(queryArg))}/cheers`,
+        method: "POST",
+      }),
+    }),
+    markCheersSeen: build.mutation<
+      MarkCheersSeenApiResponse,
+      MarkCheersSeenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/cheers/seen`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    sendFriendRequest: build.mutation<
+      SendFriendRequestApiResponse,
+      SendFriendRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/friend-requests`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    acceptFriendRequest: build.mutation<
+      AcceptFriendRequestApiResponse,
+      AcceptFriendRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/friend-requests/${encodeURIComponent(String(queryArg))}/accept`,
+        method: "POST",
+      }),
+    }),
+    declineFriendRequest: build.mutation<
+      DeclineFriendRequestApiResponse,
+      DeclineFriendRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/friend-requests/${encodeURIComponent(String(queryArg))}/decline`,
+        method: "POST",
+      }),
+    }),
+    cancelFriendRequest: build.mutation<
+      CancelFriendRequestApiResponse,
+      CancelFriendRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/friend-requests/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+      query: () => ({ url: `/v1/blocks` }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/blocks/${encodeURIComponent(String(queryArg))}`,
+        method: "PUT",
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/blocks/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    saveDeviceToken: build.mutation<
+      SaveDeviceTokenApiResponse,
+      SaveDeviceTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/device-token`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    reportUser: build.mutation<ReportUserApiResponse, ReportUserApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/users/${encodeURIComponent(String(queryArg.userId))}/reports`,
+        method: "POST",
+        body: queryArg.userReportRequest,
+      }),
+    }),
+    describeEvents: build.query<
+      DescribeEventsApiResponse,
+      DescribeEventsApiArg
+    >({
+      query: () => ({ url: `/v1/events` }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetHomeApiResponse =
+  /** status 200 Successful Response */ HomeResponse;
+export type GetHomeApiArg = void;
+export type CreateDailyLessonApiResponse =
+  /** status 200 Successful Response */ LessonResponse;
+export type CreateDailyLessonApiArg = void;
+export type GetLessonApiResponse =
+  /** status 200 Successful Response */ LessonResponse;
+export type GetLessonApiArg = string;
+export type CreateAttemptApiResponse =
+  /** status 200 Successful Response */ AttemptResponse;
+export type CreateAttemptApiArg = AttemptRequest;
+export type GetMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type UpdateMeApiArg = UserUpdateRequest;
+export type SignUpApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type SignUpApiArg = SignUpRequest;
+export type SignInApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type SignInApiArg = SignInRequest;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListFriendsApiResponse =
+  /** status 200 Successful Response */ FriendsResponse;
+export type ListFriendsApiArg = void;
+export type GetFriendActivityApiResponse =
+  /** status 200 Successful Response */ FriendActivityResponse;
+export type GetFriendActivityApiArg = void;
+export type RemoveFriendApiResponse = unknown;
+export type RemoveFriendApiArg = string;
+export type SendCheerApiResponse = unknown;
+export type SendCheerApiArg = string;
+export type MarkCheersSeenApiResponse = unknown;
+export type MarkCheersSeenApiArg = CheersSeenRequest;
+export type SendFriendRequestApiResponse =
+  /** status 200 Successful Response */ FriendRequest;
+export type SendFriendRequestApiArg = FriendCodeRequest;
+export type AcceptFriendRequestApiResponse =
+  /** status 200 Successful Response */ FriendRequest;
+export type AcceptFriendRequestApiArg = string;
+export type DeclineFriendRequestApiResponse =
+  /** status 200 Successful Response */ FriendRequest;
+export type DeclineFriendRequestApiArg = string;
+export type CancelFriendRequestApiResponse = unknown;
+export type CancelFriendRequestApiArg = string;
+export type ListBlocksApiResponse =
+  /** status 200 Successful Response */ BlocksResponse;
+export type ListBlocksApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = string;
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = string;
+export type SaveDeviceTokenApiResponse = unknown;
+export type SaveDeviceTokenApiArg = DeviceTokenRequest;
+export type ReportUserApiResponse = unknown;
+export type ReportUserApiArg = {
+  userId: string;
+  userReportRequest: UserReportRequest;
+};
+export type DescribeEventsApiResponse =
+  /** status 200 Successful Response */ ServerMessage;
+export type DescribeEventsApiArg = void;
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiArg = void;
+export type LessonKind = "daily" | "extra";
+export type LessonStatus = "generating" | "ready" | "failed";
+export type TopicKey =
+  | "history"
+  | "science"
+  | "arts_culture"
+  | "psychology"
+  | "health"
+  | "nature"
+  | "space"
+  | "geography"
+  | "technology"
+  | "philosophy"
+  | "economics"
+  | "language";
+export type Language = "en" | "he" | "es" | "de" | "fr" | "pt";
+export type LessonSummary = {
+  id: string;
+  kind: LessonKind;
+  status: LessonStatus;
+  local_date: string;
+  topic_key: TopicKey;
+  subtopic: string;
+  title: string;
+  language: Language;
+  reading_minutes: number;
+  question_count: number;
+  is_off_topic: boolean;
+  is_completed: boolean;
+  /** The score of the first attempt. */
+  correct_count: number | null;
+};
+export type StreakResponse = {
+  current: number;
+  best: number;
+  last_completed_date: string | null;
+  is_today_done: boolean;
+};
+export type HomeResponse = {
+  /** Today in the user's time zone. */
+  local_date: string;
+  /** The Monday of the current UTC week. */
+  week_start: string;
+  /** Null until POST /v1/lessons/daily. */
+  lesson: LessonSummary | null;
+  /** Today's, oldest first. */
+  extra_lessons: LessonSummary[];
+  streak: StreakResponse;
+  /** The last 14 days, ascending. */
+  recent_completed_dates: string[];
+  weekly_points: number;
+  league_tier: number;
+  /** Null until the user is in this week's group. */
+  league_rank: number | null;
+  is_premium: boolean;
+};
+export type ErrorCode =
+  | "invalid_request"
+  | "unauthenticated"
+  | "forbidden"
+  | "not_found"
+  | "method_not_allowed"
+  | "request_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable"
+  | "invalid_email"
+  | "invalid_password"
+  | "invalid_credentials"
+  | "email_taken"
+  | "invalid_timezone"
+  | "invalid_display_name"
+  | "offensive_display_name"
+  | "topics_required"
+  | "lesson_unavailable"
+  | "lesson_not_ready"
+  | "invalid_answers"
+  | "attempt_conflict"
+  | "invalid_friend_code"
+  | "own_friend_code"
+  | "friend_code_not_found"
+  | "friend_request_exists"
+  | "friend_request_not_found"
+  | "already_friends"
+  | "not_friends"
+  | "friend_limit_reached"
+  | "other_friend_limit_reached"
+  | "user_blocked"
+  | "already_cheered"
+  | "premium_required";
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+};
+export type AudioStatus = "ready" | "pending" | "failed" | "device_voice";
+export type QuestionResponse = {
+  id: string;
+  order: number;
+  prompt: string;
+  options: string[];
+  correct_index: number;
+  explanation: string;
+};
+export type LessonResponse = {
+  id: string;
+  kind: LessonKind;
+  status: LessonStatus;
+  local_date: string;
+  topic_key: TopicKey;
+  subtopic: string;
+  title: string;
+  language: Language;
+  reading_minutes: number;
+  question_count: number;
+  is_off_topic: boolean;
+  is_completed: boolean;
+  /** The score of the first attempt. */
+  correct_count: number | null;
+  user_id: string;
+  /** Plain text; a blank line separates paragraphs. */
+  body: string;
+  created_at: string;
+  can_earn_points: boolean;
+  /** A root-relative path. */
+  audio_url: string | null;
+  audio_status: AudioStatus;
+  questions: QuestionResponse[];
+};
+export type AttemptResponse = {
+  id: string;
+  points: number;
+  correct_count: number;
+  streak: StreakResponse;
+  weekly_points: number;
+};
+export type AttemptRequest = {
+  /** Chosen by the client; a repeated id stores nothing new. */
+  id: string;
+  lesson_id: string;
+  answers: number[];
+  completed_at: string;
+  timezone: string;
+};
+export type TextSize = "normal" | "large" | "xl";
+export type UserResponse = {
+  id: string;
+  email: string;
+  is_email_verified: boolean;
+  has_password: boolean;
+  display_name: string;
+  language: Language;
+  text_size: TextSize;
+  timezone: string;
+  reminder_enabled: boolean;
+  reminder_time: string;
+  audio_autoplay: boolean;
+  league_enabled: boolean;
+  friend_code: string;
+  created_at: string;
+  /** Empty until topics are chosen. */
+  topic_keys: TopicKey[];
+};
+export type UserUpdateRequest = {
+  display_name?: string | null;
+  language?: Language | null;
+  text_size?: TextSize | null;
+  timezone?: string | null;
+  reminder_enabled?: boolean | null;
+  reminder_time?: string | null;
+  audio_autoplay?: boolean | null;
+  league_enabled?: boolean | null;
+  topic_keys?: TopicKey[] | null;
+};
+export type SessionResponse = {
+  session_token: string;
+  user: UserResponse;
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+  language: Language;
+  timezone: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type Friend = {
+  user_id: string;
+  display_name: string;
+  current_streak: number;
+  weekly_points: number;
+  can_cheer: boolean;
+};
+export type FriendshipStatus = "pending" | "accepted" | "declined";
+export type FriendRequest = {
+  user_id: string;
+  display_name: string;
+  id: string;
+  status: FriendshipStatus;
+};
+export type FriendsResponse = {
+  friends: Friend[];
+  incoming_requests: FriendRequest[];
+  outgoing_requests: FriendRequest[];
+  friend_code: string;
+  invitation_url: string;
+};
+export type ReceivedCheer = {
+  user_id: string;
+  display_name: string;
+  created_at: string;
+};
+export type FriendActivityResponse = {
+  incoming_request_count: number;
+  /** One per friend, newest first. */
+  unseen_cheers: ReceivedCheer[];
+};
+export type CheersSeenRequest = {
+  /** `created_at` of the newest cheer that was shown. */
+  until: string;
+};
+export type FriendCodeRequest = {
+  /** A code in any case, with any separators, or text with an invitation link. */
+  friend_code: string;
+};
+export type UserSummary = {
+  user_id: string;
+  display_name: string;
+};
+export type BlocksResponse = {
+  users: UserSummary[];
+};
+export type DevicePlatform = "ios" | "android";
+export type ApnsEnvironment = "production" | "sandbox";
+export type DeviceTokenRequest = {
+  platform: DevicePlatform;
+  token: string;
+  apns_environment?: ApnsEnvironment;
+};
+export type ReportReason =
+  "offensive_name" | "unwanted_contact" | "impersonation" | "other";
+export type UserReportRequest = {
+  reason: ReportReason;
+};
+export type SubscribedMessage = {
+  type: "subscribed";
+};
+export type AudioReadyEvent = {
+  type: "audio_ready";
+};
+export type CheerReceivedEvent = {
+  type: "cheer_received";
+  from_id: string;
+  display_name: string;
+};
+export type FriendRequestReceivedEvent = {
+  type: "friend_request_received";
+};
+export type FriendsChangedEvent = {
+  type: "friends_changed";
+};
+export type LeagueChangedEvent = {
+  type: "league_changed";
+};
+export type LessonReadyEvent = {
+  type: "lesson_ready";
+  lesson_id: string;
+};
+export type SessionRevokedEvent = {
+  type: "session_revoked";
+  session_id: string;
+};
+export type ServerMessage =
+  | SubscribedMessage
+  | (
+      | ({
+          type: "audio_ready";
+        } & AudioReadyEvent)
+      | ({
+          type: "cheer_received";
+        } & CheerReceivedEvent)
+      | ({
+          type: "friend_request_received";
+        } & FriendRequestReceivedEvent)
+      | ({
+          type: "friends_changed";
+        } & FriendsChangedEvent)
+      | ({
+          type: "league_changed";
+        } & LeagueChangedEvent)
+      | ({
+          type: "lesson_ready";
+        } & LessonReadyEvent)
+      | ({
+          type: "session_revoked";
+        } & SessionRevokedEvent)
+    );
+export type HealthResponse = {
+  status: "ok";
+};
+export const {
+  useGetHomeQuery,
+  useCreateDailyLessonMutation,
+  useGetLessonQuery,
+  useCreateAttemptMutation,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useSignUpMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useListFriendsQuery,
+  useGetFriendActivityQuery,
+  useRemoveFriendMutation,
+  useSendCheerMutation,
+  useMarkCheersSeenMutation,
+  useSendFriendRequestMutation,
+  useAcceptFriendRequestMutation,
+  useDeclineFriendRequestMutation,
+  useCancelFriendRequestMutation,
+  useListBlocksQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useSaveDeviceTokenMutation,
+  useReportUserMutation,
+  useDescribeEventsQuery,
+  useGetHealthQuery,
+} = injectedRtkApi;

@@ -1,0 +1,29 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
+import type { KeyValueStorage } from "@/services/key-value-storage";
+import { baseApi } from "@/store/api/base";
+import { persistSlice } from "@/store/persistence";
+import {
+  CacheSchema,
+  PreferencesSchema,
+  QuizSchema,
+  SessionSchema,
+} from "@/store/schemas";
+import { attemptsSlice } from "@/store/slices/attempts";
+import { cacheSlice } from "@/store/slices/cache";
+import { deviceSlice } from "@/store/slices/device";
+import { preferencesSlice } from "@/store/slices/preferences";
+import { quizSlice } from "@/store/slices/quiz";
+import { sessionSlice } from "@/store/slices/session";
+
+export function createRootReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    attempts: attemptsSlice.reducer,
+    cache: persistSlice(storage, cacheSlice, CacheSchema),
+    device: deviceSlice.reducer,
+    preferences: persistSlice(storage, preferencesSlice, PreferencesSchema),
+    quiz: persistSlice(storage, quizSlice, QuizSchema),
+    session: persistSlice(storage, sessionSlice, SessionSchema),
+  });
+}

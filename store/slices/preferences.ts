@@ -1,0 +1,87 @@
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import { getLocales } from "expo-localization";
+
+import { resolveLanguage, type Direction } from "@/lib/languages";
+import {
+  generatedApi,
+  type Language,
+  type TextSize,
+  type UserResponse,
+} from "@/store/api/generated";
+import { sessionStarted } from "@/store/slices/session";
+
+export type PreferencesState = {
+  language: Language;
+  textSize: TextSize;
+  /** Chosen on this phone and not yet saved to the account, so the account's value loses. */
+  isLanguageUnsynced: boolean;
+  isTextSizeUnsynced: boolean;
+  /** The direction of the last restart, until it takes effect. Prevents a restart loop. */
+  restartDirection: Direction | null;
+  /** The route to return to after that restart. */
+  resumePath: string | null;
+};
+
+function adoptProfile(state: PreferencesState, user: UserResponse): void {
+  if (!state.isLanguageUnsynced) {
+    state.language = user.language;
+  }
+  if (!state.isTextSizeUnsynced) {
+    state.textSize = user.text_size;
+  }
+  state.isLanguageUnsynced = state.language !== user.language;
+  state.isTextSizeUnsynced = state.textSize !== user.text_size;
+}
+
+const { getMe, updateMe } = generatedApi.endpoints;
+
+export const preferencesSlice = createSlice({
+  name: "preferences",
+  initialState: (): PreferencesState => ({
+    language: resolveLanguage(getLocales().map((locale) => locale.languageTag)),
+    textSize: "normal",
+    isLanguageUnsynced: false,
+    isTextSizeUnsynced: false,
+    restartDirection: null,
+    resumePath: null,
+  }),
+  reducers: {
+    languageChosen(state, { payload }: PayloadAction<Language>) {
+      state.language = payload;
+      state.isLanguageUnsynced = true;
+    },
+    textSizeChosen(state, { payload }: PayloadAction<TextSize>) {
+      state.textSize = payload;
+      state.isTextSizeUnsynced = true;
+    },
+    restartRequested(
+      state,
+      { payload }: PayloadAction<{ direction: Direction; resumePath: string | null }>,
+    ) {
+      state.restartDirection = payload.direction;
+      state.resumePath = payload.resumePath;
+    },
+    restartSucceeded(state) {
+      state.restartDirection = null;
+    },
+    resumePathOpened(state) {
+      state.resumePath = null;
+    },
+  },
+  extraReducers(builder) {
+    builder
+      .addCase(sessionStarted, (state, { payload }) => adoptProfile(state, payload.user))
+      .addMatcher(
+        isAnyOf(getMe.matchFulfilled, updateMe.matchFulfilled),
+        (state, { payload }) => adoptProfile(state, payload),
+      );
+  },
+});
+
+export const {
+  languageChosen,
+  restartRequested,
+  restartSucceeded,
+  resumePathOpened,
+  textSizeChosen,
+} = preferencesSlice.actions;

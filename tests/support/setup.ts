@@ -1,0 +1,33 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+
+// Hermes has none of these.
+for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat", "Segmenter"]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/lib/module/mock"),
+);
+// expo-router's testing library installs Reanimated's mock too, which lacks this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: () => require("node:crypto").randomUUID(),
+}));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: require("./fixtures").CURRENT_TIME });
+});

@@ -1,0 +1,88 @@
+import { FakePush } from "@/dev/fakePush";
+import { createStore, startStore } from "@/store";
+import { flushPersistedState } from "@/store/persistence";
+import { startSession } from "@/store/session-thunks";
+
+import { buildHome, buildLesson, buildUser } from "./fixtures";
+import { API_URL, MockApi } from "./mock-api";
+
+/** A phone whose storage outlives the app, so that a test can launch it again. */
+export class TestPhone {
+  readonly api = new MockApi();
+  readonly storedValues = new Map<string, string>();
+  readonly cachedAudioUrls = new Set<string>();
+  /** The direction passed to each restart. */
+  readonly restarts: string[] = [];
+  direction = "ltr";
+  token: string | null = null;
+  private isOnline = true;
+  private readonly connectivityListeners = new Set<(isOnline: boolean) => void>();
+
+  readonly services = {
+    apiUrl: API_URL,
+    httpClient: this.api.httpClient,
+    push: new FakePush(),
+    storage: {
+      getItem: async (key) => this.storedValues.get(key) ?? null,
+      setItem: async (key, value) => void this.storedValues.set(key, value),
+      removeItem: async (key) => void this.storedValues.delete(key),
+      getAllKeys: async () => [...this.storedValues.keys()],
+    },
+    tokenStorage: {
+      loadToken: async () => this.token,
+      saveToken: async (token) => void (this.token = token),
+      deleteToken: async () => void (this.token = null),
+    },
+    audioCache: {
+      getLocalUri: async (url) => (this.cachedAudioUrls.has(url) ? `file:${url}` : null),
+      downloadAudio: async (url) => void this.cachedAudioUrls.add(url),
+      retainAudio: async (urls) =>
+        this.cachedAudioUrls.forEach(
+          (url) => urls.includes(url) || this.cachedAudioUrls.delete(url),
+        ),
+    },
+    connectivity: {
+      subscribe: (listener) => {
+        this.connectivityListeners.add(listener);
+        listener(this.isOnline);
+        return () => this.connectivityListeners.delete(listener);
+      },
+    },
+    layoutDirection: {
+      getDirection: () => this.direction,
+      restartWithDirection: async (direction) => void this.restarts.push(direction),
+    },
+  };
+
+  setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    this.api.isReachable = isOnline;
+    this.connectivityListeners.forEach((listener) => listener(isOnline));
+  }
+
+  async launchStore() {
+    const store = createStore(this.services);
+    await startStore(store);
+    return store;
+  }
+}
+
+/** Returns a phone that is signed in, and whose API serves `user`, `home` and `lesson`. */
+export async function createSignedInPhone({
+  user = buildUser(),
+  lesson = buildLesson(),
+  home = buildHome({ lesson }),
+} = {}) {
+  const phone = new TestPhone();
+  let profile = user;
+  phone.api.setRoute("GET /v1/me", () => profile);
+  phone.api.setRoute("PATCH /v1/me", ({ body }) => (profile = { ...profile, ...body }));
+  phone.api.setRoute("GET /v1/home", home);
+  phone.api.setRoute(`GET /v1/lessons/${lesson.id}`, lesson);
+
+  const store = await phone.launchStore();
+  await store.dispatch(startSession({ session_token: `token-${user.id}`, user }));
+  await store.dispatch(flushPersistedState());
+  phone.direction = user.language === "he" ? "rtl" : "ltr";
+  return phone;
+}

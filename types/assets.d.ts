@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module "*.mp3" {
+  const assetId: number;
+  export default assetId;
+}
