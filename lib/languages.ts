@@ -30,8 +30,3 @@ export function resolveLanguage(localeTags: string[]): Language {
 export function getDirection(language: Language): Direction {
   return language === "he" ? "rtl" : "ltr";
 }
-
-/** Wraps `text` in FSI and PDI, so its direction cannot reorder the text around it. */
-export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}

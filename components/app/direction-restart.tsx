@@ -7,7 +7,8 @@ import { Text } from "@/components/ui/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useServices } from "@/hooks/use-services";
 import { useTranslation } from "@/hooks/use-translation";
-import { getDirection, isolateText, LANGUAGE_NAMES } from "@/lib/languages";
+import { isolateText } from "@/lib/bidi";
+import { getDirection, LANGUAGE_NAMES } from "@/lib/languages";
 import { restartForLanguage } from "@/store/direction-thunks";
 import { resumePathOpened } from "@/store/slices/preferences";
 

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTranslation } from "@/hooks/use-translation";
-import { isolateText } from "@/lib/languages";
+import { isolateText } from "@/lib/bidi";
 import type { LessonSummary } from "@/store/api/generated";
 
 type Props = {

@@ -39,7 +39,10 @@ const connectivity: Connectivity = {
 
 /** A browser scrolls a clipped view to reveal the focused element; a phone cannot. */
 function resetClippedScroll({ target }: Event): void {
-  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+  if (
+    target instanceof HTMLDivElement &&
+    getComputedStyle(target).overflowY === "hidden"
+  ) {
     target.scrollTop = 0;
   }
 }

@@ -38,7 +38,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
   app: async ({ page, apiUrl, previewUrl, language, textSize }, provide) => {
     const devTools = await page.context().newCDPSession(page);
-    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: SAFE_AREA_INSETS,
+    });
     const uncaughtErrors = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error.stack));
     await provide(new AppDriver(page, { apiUrl, previewUrl, language, textSize }));
