@@ -25,8 +25,40 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    getLeague: build.query<GetLeagueApiResponse, GetLeagueApiArg>({
+      query: () => ({ url: `/v1/league` }),
+    }),
+    getFriendRanking: build.query<
+      GetFriendRankingApiResponse,
+      GetFriendRankingApiArg
+    >({
+      query: () => ({ url: `/v1/league/friends` }),
+    }),
+    markLeagueResultSeen: build.mutation<
+      MarkLeagueResultSeenApiResponse,
+      MarkLeagueResultSeenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/league/results/${encodeURIComponent(String(queryArg))}/seen`,
+        method: "PUT",
+      }),
+    }),
+    getProgress: build.query<GetProgressApiResponse, GetProgressApiArg>({
+      query: () => ({ url: `/v1/progress` }),
+    }),
+    getExploredSubtopics: build.query<
+      GetExploredSubtopicsApiResponse,
+      GetExploredSubtopicsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/progress/topics/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/v1/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/v1/me`, method: "DELETE" }),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({ url: `/v1/me`, method: "PATCH", body: queryArg }),
@@ -47,6 +79,44 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/v1/auth/sign-out`, method: "POST" }),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/codes`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/codes/verify`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    verifyLink: build.mutation<VerifyLinkApiResponse, VerifyLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/links/verify`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    verifyIdentity: build.mutation<
+      VerifyIdentityApiResponse,
+      VerifyIdentityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/auth/identities/verify`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/password`,
+        method: "PUT",
+        body: queryArg,
+      }),
     }),
     listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
       query: () => ({ url: `/v1/friends` }),
@@ -173,9 +243,25 @@ export type GetLessonApiArg = string;
 export type CreateAttemptApiResponse =
   /** status 200 Successful Response */ AttemptResponse;
 export type CreateAttemptApiArg = AttemptRequest;
+export type GetLeagueApiResponse =
+  /** status 200 Successful Response */ LeagueResponse;
+export type GetLeagueApiArg = void;
+export type GetFriendRankingApiResponse =
+  /** status 200 Successful Response */ FriendRankingResponse;
+export type GetFriendRankingApiArg = void;
+export type MarkLeagueResultSeenApiResponse = unknown;
+export type MarkLeagueResultSeenApiArg = string;
+export type GetProgressApiResponse =
+  /** status 200 Successful Response */ ProgressResponse;
+export type GetProgressApiArg = void;
+export type GetExploredSubtopicsApiResponse =
+  /** status 200 Successful Response */ SubtopicsResponse;
+export type GetExploredSubtopicsApiArg = TopicKey;
 export type GetMeApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
 export type UpdateMeApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type UpdateMeApiArg = UserUpdateRequest;
@@ -187,6 +273,19 @@ export type SignInApiResponse =
 export type SignInApiArg = SignInRequest;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = CodeRequest;
+export type VerifyCodeApiResponse =
+  /** status 200 Successful Response */ ProofResponse;
+export type VerifyCodeApiArg = CodeVerificationRequest;
+export type VerifyLinkApiResponse =
+  /** status 200 Successful Response */ ProofResponse;
+export type VerifyLinkApiArg = LinkVerificationRequest;
+export type VerifyIdentityApiResponse =
+  /** status 200 Successful Response */ ProofResponse;
+export type VerifyIdentityApiArg = IdentitySignInRequest;
+export type SetPasswordApiResponse = unknown;
+export type SetPasswordApiArg = PasswordRequest;
 export type ListFriendsApiResponse =
   /** status 200 Successful Response */ FriendsResponse;
 export type ListFriendsApiArg = void;
@@ -300,6 +399,15 @@ export type ErrorCode =
   | "invalid_password"
   | "invalid_credentials"
   | "email_taken"
+  | "wrong_code"
+  | "code_expired"
+  | "too_many_wrong_codes"
+  | "link_expired"
+  | "other_account"
+  | "email_proof_required"
+  | "invalid_identity_token"
+  | "identity_email_missing"
+  | "identity_unavailable"
   | "invalid_timezone"
   | "invalid_display_name"
   | "offensive_display_name"
@@ -373,6 +481,72 @@ export type AttemptRequest = {
   completed_at: string;
   timezone: string;
 };
+export type RankZone = "promotion" | "safe" | "demotion";
+export type LeagueMemberResponse = {
+  user_id: string;
+  display_name: string;
+  weekly_points: number;
+  rank: number;
+  rank_zone: RankZone;
+  /** If true, `display_name` is empty. */
+  is_blocked: boolean;
+};
+export type LeagueResult = {
+  week_start: string;
+  rank: number;
+  rank_zone: RankZone;
+  new_tier: number;
+};
+export type LeagueResponse = {
+  tier: number;
+  ends_at: string;
+  /** The server's time, for a countdown to `ends_at`. */
+  current_time: string;
+  /** False after the user has left the league. */
+  is_enabled: boolean;
+  /** Empty until the first points. */
+  members: LeagueMemberResponse[];
+  /** Null once it is marked as seen. */
+  last_result: LeagueResult | null;
+};
+export type RankedUser = {
+  user_id: string;
+  display_name: string;
+  weekly_points: number;
+  rank: number;
+};
+export type FriendRankingResponse = {
+  /** The user and all their friends. */
+  members: RankedUser[];
+};
+export type WeekProgress = {
+  /** A Monday in the user's own calendar. */
+  week_start: string;
+  lesson_count: number;
+};
+export type TopicProgress = {
+  topic_key: TopicKey;
+  lesson_count: number;
+  subtopic_count: number;
+};
+export type ProgressResponse = {
+  best_streak: number;
+  lesson_count: number;
+  /** The last eight weeks, oldest first. */
+  weeks: WeekProgress[];
+  /** Explored topics, most lessons first. */
+  topics: TopicProgress[];
+};
+export type ExploredSubtopic = {
+  lesson_id: string;
+  subtopic: string;
+  language: Language;
+  completed_at: string;
+};
+export type SubtopicsResponse = {
+  /** Most recently completed first. */
+  subtopics: ExploredSubtopic[];
+};
 export type TextSize = "normal" | "large" | "xl";
 export type UserResponse = {
   id: string;
@@ -408,13 +582,48 @@ export type SessionResponse = {
   user: UserResponse;
 };
 export type SignUpRequest = {
-  email: string;
-  password: string;
   language: Language;
   timezone: string;
+  email: string;
+  password: string;
 };
 export type SignInRequest = {
   email: string;
+  password: string;
+};
+export type CodeRequest = {
+  email: string;
+  language: Language;
+};
+export type ProofResponse = {
+  session_token: string;
+  user: UserResponse;
+  /** The address was unverified, so its password and other sessions were removed. */
+  were_credentials_removed: boolean;
+};
+export type CodeVerificationRequest = {
+  language: Language;
+  timezone: string;
+  email: string;
+  code: string;
+};
+export type LinkVerificationRequest = {
+  language: Language;
+  timezone: string;
+  token: string;
+};
+export type IdentityProviderName = "apple" | "google";
+export type IdentitySignInRequest = {
+  language: Language;
+  timezone: string;
+  provider: IdentityProviderName;
+  identity_token: string;
+  /** The token's nonce is its SHA-256 hex digest. */
+  nonce: string;
+  /** Apple only. */
+  authorization_code?: string | null;
+};
+export type PasswordRequest = {
   password: string;
 };
 export type Friend = {
@@ -536,11 +745,22 @@ export const {
   useCreateDailyLessonMutation,
   useGetLessonQuery,
   useCreateAttemptMutation,
+  useGetLeagueQuery,
+  useGetFriendRankingQuery,
+  useMarkLeagueResultSeenMutation,
+  useGetProgressQuery,
+  useGetExploredSubtopicsQuery,
   useGetMeQuery,
+  useDeleteMeMutation,
   useUpdateMeMutation,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useVerifyLinkMutation,
+  useVerifyIdentityMutation,
+  useSetPasswordMutation,
   useListFriendsQuery,
   useGetFriendActivityQuery,
   useRemoveFriendMutation,
