@@ -1,4 +1,8 @@
-"""Dependency aliases for route signatures."""
+"""Dependency aliases for route signatures.
+
+FastAPI resolves a sub-dependency again for each dependant, so the dependencies that run on every
+request call `get_context` directly.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -19,11 +23,13 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_current_time(context: Context) -> datetime:
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    context = await get_context(connection)
     return context.services.clock.get_current_time()
 
 
-async def open_database_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
     async with context.session_factory() as database:
         yield database
         await database.commit()

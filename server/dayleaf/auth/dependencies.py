@@ -1,18 +1,20 @@
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from dayleaf.auth.sessions import Authentication, authenticate_token
-from dayleaf.dependencies import Context, Database
+from dayleaf.dependencies import Database, get_context
 from dayleaf.users.models import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
 async def get_current_session(
-    credentials: BearerCredentials, context: Context, database: Database
+    credentials: BearerCredentials, connection: HTTPConnection, database: Database
 ) -> Authentication:
+    context = await get_context(connection)
     current_time = context.services.clock.get_current_time()
     return await authenticate_token(
         database, context.settings, credentials.credentials, current_time

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, or_, select
 
 from dayleaf.friends.models import Friendship, FriendshipStatus
 
 
-def match_participant(user_id: UUID) -> ColumnElement[bool]:
+def match_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return or_(Friendship.requester_id == user_id, Friendship.addressee_id == user_id)
 
 
@@ -18,14 +18,14 @@ def match_pair(first_id: UUID, second_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def select_other_user_id(user_id: UUID) -> ColumnElement[UUID]:
+def select_other_user_id(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[UUID]:
     return case(
         (Friendship.requester_id == user_id, Friendship.addressee_id),
         else_=Friendship.requester_id,
     )
 
 
-def select_friend_ids(user_id: UUID) -> Select[UUID]:
+def select_friend_ids(user_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
     return select(select_other_user_id(user_id).label("user_id")).where(
         match_participant(user_id), Friendship.status == FriendshipStatus.ACCEPTED
     )

@@ -49,7 +49,8 @@ SELECT_HOME = (
 async def load_home(database: AsyncSession, user: User, current_time: datetime) -> HomeResponse:
     today = get_local_date(current_time, user.timezone)
     week_start = get_week_start(current_time)
-    result = await database.execute(
+    connection = await database.connection()
+    result = await connection.execute(
         SELECT_HOME,
         {
             "user_id": user.id,

@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal, select, update
+from sqlalchemy import Date, Uuid, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.attempts.queries import select_reach_time, select_weekly_points
@@ -32,6 +32,15 @@ SELECT_MEMBERS = (
     .join_from(Peer, User, User.id == Peer.user_id)
     .where(Peer.group_id == bindparam("group_id"))
     .order_by(*get_rank_key(Peer))
+)
+
+USER_ID = bindparam("user_id", type_=Uuid)
+WEEK_START = bindparam("week_start", type_=Date)
+FRIEND_POINTS = select_weekly_points(User.id, WEEK_START).label("weekly_points")
+SELECT_FRIENDS = (
+    select(User.id, User.display_name, FRIEND_POINTS)
+    .where(User.id.in_(select_friend_ids(USER_ID).union_all(select(USER_ID))))
+    .order_by(FRIEND_POINTS.desc(), select_reach_time(User.id, WEEK_START), User.id)
 )
 
 
@@ -84,12 +93,7 @@ async def load_members(
 async def load_friend_ranking(
     database: AsyncSession, user_id: UUID, week_start: date
 ) -> list[RankedUser]:
-    points = select_weekly_points(User.id, week_start).label("weekly_points")
-    rows = await database.execute(
-        select(User.id, User.display_name, points)
-        .where(User.id.in_(select_friend_ids(user_id).union_all(select(literal(user_id)))))
-        .order_by(points.desc(), select_reach_time(User.id, week_start), User.id)
-    )
+    rows = await database.execute(SELECT_FRIENDS, {"user_id": user_id, "week_start": week_start})
     return [
         RankedUser(user_id=ranked_id, display_name=name, weekly_points=weekly_points, rank=rank)
         for rank, (ranked_id, name, weekly_points) in enumerate(rows, start=1)

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, func, select
+from sqlalchemy import Integer, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,15 +20,18 @@ WEEK_COUNT = 8
 USER_ID = bindparam("user_id", type_=Uuid)
 IS_COMPLETED = (Lesson.user_id == USER_ID) & Lesson.completed_at.is_not(None)
 
-SELECT_TOPICS = (
-    select(
-        Lesson.topic_key,
-        func.count().label("lesson_count"),
-        func.count(Lesson.subtopic_key.distinct()).label("subtopic_count"),
-    )
+# Grouping twice lets PostgreSQL hash the rows; count(DISTINCT) would sort them.
+SUBTOPIC_COUNTS = (
+    select(Lesson.topic_key, func.count().label("lesson_count"))
     .where(IS_COMPLETED)
-    .group_by(Lesson.topic_key)
-    .order_by(func.count().desc(), Lesson.topic_key)
+    .group_by(Lesson.topic_key, Lesson.subtopic_key)
+    .subquery()
+)
+TOPIC_LESSON_COUNT = func.sum(SUBTOPIC_COUNTS.c.lesson_count).cast(Integer).label("lesson_count")
+SELECT_TOPICS = (
+    select(SUBTOPIC_COUNTS.c.topic_key, TOPIC_LESSON_COUNT, func.count().label("subtopic_count"))
+    .group_by(SUBTOPIC_COUNTS.c.topic_key)
+    .order_by(TOPIC_LESSON_COUNT.desc(), SUBTOPIC_COUNTS.c.topic_key)
 )
 
 SELECT_STREAK_AND_DATES = select(
