@@ -35,11 +35,11 @@ async def get_optional_session(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
-    context: Context,
+    connection: HTTPConnection,
     database: Database,
 ) -> Authentication | None:
     """A request without a token is a guest's; one with an invalid token is still refused."""
-    return await get_current_session(credentials, context, database) if credentials else None
+    return await get_current_session(credentials, connection, database) if credentials else None
 
 
 OptionalSession = Annotated[Authentication | None, Depends(get_optional_session)]
