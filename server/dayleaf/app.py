@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from dayleaf.attempts.router import router as attempts_router
 from dayleaf.auth.router import router as auth_router
+from dayleaf.billing.router import router as billing_router
 from dayleaf.context import AppContext
 from dayleaf.error_handlers import add_error_handlers
 from dayleaf.errors import ErrorResponse
@@ -37,6 +38,7 @@ ROUTERS = [
     progress_router,
     users_router,
     auth_router,
+    billing_router,
     friends_router,
     invitation_router,
     notifications_router,

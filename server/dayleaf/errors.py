@@ -66,6 +66,9 @@ class ErrorCode(StrEnum):
 
     # Premium
     PREMIUM_REQUIRED = "premium_required", 403
+    PURCHASE_INVALID = "purchase_invalid", 422
+    PURCHASE_OWNED_BY_OTHER_ACCOUNT = "purchase_owned_by_other_account", 409
+    STORE_UNAVAILABLE = "store_unavailable", 503
 
 
 class ErrorResponse(BaseModel):

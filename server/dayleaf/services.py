@@ -8,11 +8,14 @@ from dayleaf.auth.providers import (
     create_identity_verifiers,
     create_mailer,
 )
+from dayleaf.billing.models import EntitlementSource
+from dayleaf.billing.stores import create_subscription_stores
 from dayleaf.clock import Clock, SystemClock
 from dayleaf.integrations.apple_tokens import AppleTokenClient
 from dayleaf.integrations.identity_tokens import IdentityProviderName, IdentityVerifier
 from dayleaf.integrations.mailer import Mailer
 from dayleaf.integrations.push import DevicePlatform, PushSender
+from dayleaf.integrations.subscription_store import SubscriptionStore
 from dayleaf.notifications.senders import create_push_senders
 from dayleaf.settings import Settings
 
@@ -24,6 +27,7 @@ class Services:
     identity_verifiers: Mapping[IdentityProviderName, IdentityVerifier]
     apple_tokens: AppleTokenClient | None
     push_senders: Mapping[DevicePlatform, PushSender]
+    subscription_stores: Mapping[EntitlementSource, SubscriptionStore]
 
 
 def create_production_services(settings: Settings) -> Services:
@@ -33,4 +37,5 @@ def create_production_services(settings: Settings) -> Services:
         identity_verifiers=create_identity_verifiers(settings),
         apple_tokens=create_apple_token_client(settings),
         push_senders=create_push_senders(settings),
+        subscription_stores=create_subscription_stores(settings, settings.public_url),
     )

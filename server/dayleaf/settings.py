@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dayleaf.auth.settings import IdentitySettings, MailSettings, SessionSettings
+from dayleaf.billing.settings import BillingSettings
 from dayleaf.friends.settings import InvitationSettings
 from dayleaf.notifications.settings import PushSettings
 from dayleaf.web.settings import WebSettings
@@ -35,6 +36,7 @@ class Settings(
     WebSettings,
     InvitationSettings,
     PushSettings,
+    BillingSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 

@@ -1,11 +1,13 @@
 """The stand-ins that development and tests pass to the application."""
 
+from dayleaf.billing.models import EntitlementSource
 from dayleaf.clock import Clock
 from dayleaf.integrations.identity_tokens import IdentityProviderName
 from dayleaf.integrations.push import DevicePlatform
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dev.fake_identity import FakeAppleTokenClient, FakeIdentityVerifier
+from dev.fake_store import FakeSubscriptionStore
 from dev.mailbox import FakeMailer
 from dev.push import FakePushSender
 
@@ -17,4 +19,5 @@ def create_dev_services(settings: Settings, clock: Clock) -> Services:
         identity_verifiers=dict.fromkeys(IdentityProviderName, FakeIdentityVerifier()),
         apple_tokens=FakeAppleTokenClient(),
         push_senders={platform: FakePushSender() for platform in DevicePlatform},
+        subscription_stores=dict.fromkeys(EntitlementSource, FakeSubscriptionStore()),
     )

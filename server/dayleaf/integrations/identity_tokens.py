@@ -53,7 +53,7 @@ class IdentityVerifier(Protocol):
 class IdentityClaims(BaseModel):
     subject: str = Field(alias="sub", min_length=1, max_length=255)
     expires_at: datetime = Field(alias="exp")
-    nonce: str
+    nonce: str | None = None
     email: str | None = None
     # Apple sends a boolean or the string "true" or "false"; Pydantic parses both.
     email_verified: bool = False
@@ -65,41 +65,26 @@ def hash_nonce(nonce: str) -> str:
     return hashlib.sha256(nonce.encode()).hexdigest()
 
 
-class JwksIdentityVerifier:
-    def __init__(
-        self,
-        *,
-        jwks_url: str,
-        issuers: Sequence[str],
-        audiences: Sequence[str],
-        is_email_proven: Callable[[IdentityClaims], bool],
-    ) -> None:
+class OidcTokenVerifier:
+    """Checks a token's signature, issuer, audience and expiry."""
+
+    def __init__(self, *, jwks_url: str, issuers: Sequence[str], audiences: Sequence[str]) -> None:
         self._issuers = issuers
         self._audiences = audiences
-        self._is_email_proven = is_email_proven
         self._jwks_client = jwt.PyJWKClient(
             jwks_url, lifespan=JWKS_CACHE_SECONDS, timeout=JWKS_TIMEOUT_SECONDS
         )
         # A separate thread: a hanging provider must not occupy those that hash passwords.
         self._executor = ThreadPoolExecutor(1, thread_name_prefix="jwks")
 
-    async def verify_token(
-        self, identity_token: str, nonce: str, current_time: datetime
-    ) -> VerifiedIdentity:
+    async def verify_claims(self, identity_token: str, current_time: datetime) -> IdentityClaims:
         try:
             claims = await self._decode_claims(identity_token)
         except (jwt.PyJWTError, ValidationError) as error:
             raise InvalidIdentityTokenError(f"token rejected: {type(error).__name__}") from error
         if claims.expires_at <= current_time:
             raise InvalidIdentityTokenError(f"token expired at {claims.expires_at.isoformat()}")
-        if claims.nonce != hash_nonce(nonce):
-            raise InvalidIdentityTokenError("the nonce claim is not the SHA-256 digest of nonce")
-        return VerifiedIdentity(
-            subject=claims.subject,
-            email=claims.email,
-            is_email_proven=self._is_email_proven(claims),
-            expires_at=claims.expires_at,
-        )
+        return claims
 
     async def _decode_claims(self, identity_token: str) -> IdentityClaims:
         key_id = jwt.get_unverified_header(identity_token).get("kid", "")
@@ -125,6 +110,34 @@ class JwksIdentityVerifier:
             raise IdentityProviderUnavailableError(
                 f"no key set from {self._jwks_client.uri}: {type(error).__name__}"
             ) from error
+
+
+class JwksIdentityVerifier:
+    def __init__(
+        self,
+        *,
+        jwks_url: str,
+        issuers: Sequence[str],
+        audiences: Sequence[str],
+        is_email_proven: Callable[[IdentityClaims], bool],
+    ) -> None:
+        self._is_email_proven = is_email_proven
+        self._token_verifier = OidcTokenVerifier(
+            jwks_url=jwks_url, issuers=issuers, audiences=audiences
+        )
+
+    async def verify_token(
+        self, identity_token: str, nonce: str, current_time: datetime
+    ) -> VerifiedIdentity:
+        claims = await self._token_verifier.verify_claims(identity_token, current_time)
+        if claims.nonce != hash_nonce(nonce):
+            raise InvalidIdentityTokenError("the nonce claim is not the SHA-256 digest of nonce")
+        return VerifiedIdentity(
+            subject=claims.subject,
+            email=claims.email,
+            is_email_proven=self._is_email_proven(claims),
+            expires_at=claims.expires_at,
+        )
 
 
 def create_apple_verifier(bundle_id: str, jwks_url: str = APPLE_JWKS_URL) -> IdentityVerifier:

@@ -12,6 +12,7 @@ INDEPENDENT_TABLES = {
     "league_weeks": "groups, whose members are rows of league_members",
     "lesson_contents": "shared between users; delete_account removes the unshared ones",
     "rate_limit_counters": "keys are hashed and expire within a day",
+    "store_purchases": "user_id becomes NULL; the rest identifies only a store purchase",
     "used_nonces": "random values",
 }
 

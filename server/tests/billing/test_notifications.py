@@ -1,0 +1,168 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.mocks.app_store import AppStoreSigner
+from tests.mocks.play_store import build_push_authorization, build_push_body, build_subscription
+
+HOUR = timedelta(hours=1)
+MONTH = timedelta(days=30)
+
+
+@pytest.fixture
+def notify_app_store(client, signer, account):
+    async def notify(notification_type, signed_at, purchased_at, renewal=None, **fields):
+        transaction = signer.sign_transaction(
+            purchased_at, appAccountToken=str(account.id), signedDate=signed_at, **fields
+        )
+        body = signer.build_notification(notification_type, signed_at, transaction, **renewal or {})
+        response = await client.post("/v1/store-notifications/ios", json=body)
+        assert response.status_code == 204
+
+    return notify
+
+
+@pytest.fixture
+def notify_play(client, play, account, clock):
+    async def notify(token, expires_at, state="ACTIVE", **fields):
+        play.subscriptions_by_token[token] = build_subscription(
+            expires_at, state, str(account.id), **fields
+        )
+        return await client.post(
+            "/v1/store-notifications/android",
+            json=build_push_body(subscriptionNotification={"purchaseToken": token}),
+            headers={"Authorization": build_push_authorization(clock.get_current_time())},
+        )
+
+    return notify
+
+
+async def test_notification_grants_a_purchase_the_app_never_reported(
+    account, now, notify_app_store, get_subscription
+):
+    await notify_app_store("SUBSCRIBED", now, now)
+
+    assert await get_subscription(account) is not None
+
+
+async def test_late_and_repeated_notification_does_not_undo_a_renewal(
+    account, now, notify_app_store, get_subscription
+):
+    await notify_app_store("SUBSCRIBED", now - MONTH, now - MONTH)
+    await notify_app_store("DID_RENEW", now, now)
+    await notify_app_store("SUBSCRIBED", now - MONTH, now - MONTH)
+
+    assert (await get_subscription(account))["expires_at"] == "2027-04-09T12:00:00Z"
+
+
+async def test_cancellation_keeps_premium_until_the_period_ends(
+    account, now, notify_app_store, get_subscription
+):
+    await notify_app_store("DID_CHANGE_RENEWAL_STATUS", now, now - HOUR, {"autoRenewStatus": 0})
+
+    assert (await get_subscription(account))["renewal_status"] == "ending"
+
+
+async def test_grace_period_keeps_premium_until_it_expires(
+    account, now, clock, notify_app_store, get_subscription
+):
+    renewal = {"gracePeriodExpiresDate": now + HOUR}
+    await notify_app_store("DID_FAIL_TO_RENEW", now, now - MONTH, renewal)
+
+    assert (await get_subscription(account))["renewal_status"] == "payment_failed"
+    clock.advance(HOUR)
+    assert await get_subscription(account) is None
+
+
+async def test_transaction_from_the_device_does_not_end_a_grace_period(
+    account, signer, now, notify_app_store, submit_purchase
+):
+    renewal = {"gracePeriodExpiresDate": now + HOUR}
+    await notify_app_store("DID_FAIL_TO_RENEW", now - HOUR, now - MONTH, renewal)
+
+    proof = signer.sign_transaction(now - MONTH, signedDate=now)
+    response = await submit_purchase(account, "ios", proof)
+
+    assert response.json()["subscription"]["renewal_status"] == "payment_failed"
+
+
+async def test_refund_ends_premium(account, now, notify_app_store, get_subscription):
+    await notify_app_store("SUBSCRIBED", now - HOUR, now - HOUR)
+    await notify_app_store("REFUND", now, now - HOUR, revocationDate=now)
+
+    assert await get_subscription(account) is None
+
+
+async def test_reversed_refund_restores_premium(account, now, notify_app_store, get_subscription):
+    await notify_app_store("REFUND", now - HOUR, now - 2 * HOUR, revocationDate=now - HOUR)
+    await notify_app_store("REFUND_REVERSED", now, now - 2 * HOUR)
+
+    assert await get_subscription(account) is not None
+
+
+async def test_refund_of_an_earlier_period_keeps_the_current_one(
+    account, now, notify_app_store, get_subscription
+):
+    await notify_app_store("DID_RENEW", now - HOUR, now - HOUR)
+    await notify_app_store("REFUND", now, now - HOUR - MONTH, revocationDate=now)
+
+    assert await get_subscription(account) is not None
+
+
+async def test_sandbox_notification_is_accepted_and_grants_nothing(
+    account, now, notify_app_store, get_subscription
+):
+    await notify_app_store("SUBSCRIBED", now, now, environment="Sandbox")
+
+    assert await get_subscription(account) is None
+
+
+async def test_forged_notification_is_refused(client, now):
+    forger = AppStoreSigner()
+    body = forger.build_notification("SUBSCRIBED", now, forger.sign_transaction(now))
+
+    response = await client.post("/v1/store-notifications/ios", json=body)
+
+    assert response.status_code == 403
+
+
+async def test_play_notification_grants_and_acknowledges(
+    account, play, now, notify_play, get_subscription
+):
+    await notify_play("t1", now + MONTH)
+
+    assert await get_subscription(account) is not None
+    assert play.acknowledged_tokens == ["t1"]
+
+
+async def test_failed_acknowledgement_asks_for_redelivery(play, now, notify_play):
+    play.failing_methods.add("POST")
+
+    assert (await notify_play("t1", now + MONTH)).status_code == 503
+
+
+@pytest.mark.parametrize("state", ["ON_HOLD", "PAUSED", "EXPIRED"])
+async def test_play_state_without_access_ends_premium(
+    account, now, notify_play, get_subscription, state
+):
+    await notify_play("t1", now + MONTH)
+    await notify_play("t1", now + MONTH, state)
+
+    assert await get_subscription(account) is None
+
+
+async def test_play_grace_period_is_shown_as_a_failed_payment(
+    account, now, notify_play, get_subscription
+):
+    await notify_play("t1", now + HOUR, "IN_GRACE_PERIOD")
+
+    assert (await get_subscription(account))["renewal_status"] == "payment_failed"
+
+
+async def test_replaced_play_purchase_is_retired_even_if_it_arrives_last(
+    account, now, notify_play, get_subscription
+):
+    await notify_play("t2", now + MONTH, linkedPurchaseToken="t1")
+    await notify_play("t1", now + 12 * MONTH)
+
+    assert (await get_subscription(account))["expires_at"] == "2027-04-09T12:00:00Z"
