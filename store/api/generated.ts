@@ -118,6 +118,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    getPremiumStatus: build.query<
+      GetPremiumStatusApiResponse,
+      GetPremiumStatusApiArg
+    >({
+      query: () => ({ url: `/v1/premium` }),
+    }),
+    submitPurchase: build.mutation<
+      SubmitPurchaseApiResponse,
+      SubmitPurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/purchases`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
       query: () => ({ url: `/v1/friends` }),
     }),
@@ -286,6 +302,12 @@ export type VerifyIdentityApiResponse =
 export type VerifyIdentityApiArg = IdentitySignInRequest;
 export type SetPasswordApiResponse = unknown;
 export type SetPasswordApiArg = PasswordRequest;
+export type GetPremiumStatusApiResponse =
+  /** status 200 Successful Response */ PremiumStatusResponse;
+export type GetPremiumStatusApiArg = void;
+export type SubmitPurchaseApiResponse =
+  /** status 200 Successful Response */ PremiumStatusResponse;
+export type SubmitPurchaseApiArg = PurchaseRequest;
 export type ListFriendsApiResponse =
   /** status 200 Successful Response */ FriendsResponse;
 export type ListFriendsApiArg = void;
@@ -427,7 +449,10 @@ export type ErrorCode =
   | "other_friend_limit_reached"
   | "user_blocked"
   | "already_cheered"
-  | "premium_required";
+  | "premium_required"
+  | "purchase_invalid"
+  | "purchase_owned_by_other_account"
+  | "store_unavailable";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
@@ -626,6 +651,26 @@ export type IdentitySignInRequest = {
 export type PasswordRequest = {
   password: string;
 };
+export type EntitlementSource = "ios" | "android";
+export type RenewalStatus = "renewing" | "ending" | "payment_failed";
+export type SubscriptionResponse = {
+  product_id: string;
+  source: EntitlementSource;
+  expires_at: string | null;
+  renewal_status: RenewalStatus;
+};
+export type PremiumStatusResponse = {
+  /** Null unless Premium is active. */
+  subscription: SubscriptionResponse | null;
+  purchasable_stores: EntitlementSource[];
+  max_extra_lessons_per_day: number;
+  max_questions_per_lesson: number;
+};
+export type PurchaseRequest = {
+  store: EntitlementSource;
+  /** The App Store's signed transaction, or Play's purchase token. */
+  proof: string;
+};
 export type Friend = {
   user_id: string;
   display_name: string;
@@ -761,6 +806,8 @@ export const {
   useVerifyLinkMutation,
   useVerifyIdentityMutation,
   useSetPasswordMutation,
+  useGetPremiumStatusQuery,
+  useSubmitPurchaseMutation,
   useListFriendsQuery,
   useGetFriendActivityQuery,
   useRemoveFriendMutation,

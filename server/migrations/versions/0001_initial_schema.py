@@ -228,6 +228,18 @@ def upgrade() -> None:
             sa.Enum("ios", "android", name="entitlementsource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "renewal_status",
+            sa.Enum(
+                "renewing",
+                "ending",
+                "payment_failed",
+                name="renewalstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
         ),
@@ -462,6 +474,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "store_purchases",
+        sa.Column(
+            "source",
+            sa.Enum("ios", "android", name="entitlementsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("period_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renewal_observed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("replaced_purchase_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_store_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("source", "purchase_id", name=op.f("pk_store_purchases")),
+    )
+    op.create_index(
+        op.f("ix_store_purchases_replaced_purchase_id"),
+        "store_purchases",
+        ["replaced_purchase_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_store_purchases_user_id"), "store_purchases", ["user_id"], unique=False
+    )
+    op.create_table(
         "streaks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("current", sa.Integer(), nullable=False),
@@ -636,6 +679,9 @@ def downgrade() -> None:
     op.drop_table("attempts")
     op.drop_table("topic_choices")
     op.drop_table("streaks")
+    op.drop_index(op.f("ix_store_purchases_user_id"), table_name="store_purchases")
+    op.drop_index(op.f("ix_store_purchases_replaced_purchase_id"), table_name="store_purchases")
+    op.drop_table("store_purchases")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
