@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createHttpClient } from "@/lib/http-client";
 import { registerApp } from "@/register-app";
+import { createDeviceBilling } from "@/services/billing/device-billing";
 import { createDeviceAudioCache } from "@/services/device-audio-cache";
 import { createDeviceConnectivity } from "@/services/device-connectivity";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
@@ -16,6 +17,7 @@ if (!apiUrl) {
 registerApp({
   apiUrl,
   audioCache: createDeviceAudioCache(),
+  billing: createDeviceBilling(),
   connectivity: createDeviceConnectivity(),
   httpClient: createHttpClient(apiUrl),
   layoutDirection: deviceLayoutDirection,

@@ -36,6 +36,14 @@ export default function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={hasTopics}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen
+            name="premium"
+            options={{
+              presentation: "transparentModal",
+              animation: "fade",
+              contentStyle: { backgroundColor: "transparent" },
+            }}
+          />
         </Stack.Protected>
         <Stack.Protected guard={user === null}>
           <Stack.Screen name="(auth)" />

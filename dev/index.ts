@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { createHttpClient } from "@/lib/http-client";
 import { registerApp } from "@/register-app";
 
+import { FakeBilling } from "./fakeBilling";
 import { FakePush } from "./fakePush";
 import type { PlatformSetup } from "./platform-setup";
 
@@ -13,9 +14,12 @@ const { services, Wrapper }: PlatformSetup =
     : require("./phone").setUpPhone();
 /* eslint-enable @typescript-eslint/no-require-imports */
 
+const billing = new FakeBilling();
+
 registerApp(
   {
     ...services,
+    billing,
     httpClient: createHttpClient(services.apiUrl),
     push: new FakePush(),
     storage: AsyncStorage,

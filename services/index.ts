@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 
 import type { AudioCache } from "./audio-cache";
+import type { Billing } from "./billing/billing";
 import type { Connectivity } from "./connectivity";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
@@ -12,6 +13,7 @@ export interface Services {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   audioCache: AudioCache;
+  billing: Billing;
   connectivity: Connectivity;
   httpClient: AxiosInstance;
   layoutDirection: LayoutDirection;

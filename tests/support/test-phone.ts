@@ -1,3 +1,4 @@
+import { FakeBilling } from "@/dev/fakeBilling";
 import { FakePush } from "@/dev/fakePush";
 import { createStore, startStore } from "@/store";
 import { flushPersistedState } from "@/store/persistence";
@@ -21,6 +22,7 @@ export class TestPhone {
   readonly services = {
     apiUrl: API_URL,
     httpClient: this.api.httpClient,
+    billing: new FakeBilling(),
     push: new FakePush(),
     storage: {
       getItem: async (key) => this.storedValues.get(key) ?? null,

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useLinkOpener } from "@/hooks/use-link-opener";
+import { useServices } from "@/hooks/use-services";
+import { useTranslation } from "@/hooks/use-translation";
+
+export function LegalLinks(): ReactNode {
+  const { language, translate } = useTranslation();
+  const { apiUrl } = useServices();
+  const { openLink, failureMessage } = useLinkOpener();
+  return (
+    <>
+      <View className="-mt-3.5 flex-row flex-wrap justify-center">
+        {(["terms", "privacy"] as const).map((page) => (
+          <Touchable
+            key={page}
+            role="link"
+            accessibilityLabel={translate(`premium.${page}`)}
+            onPress={() => openLink(`${apiUrl}/${page}?lang=${language}`)}
+            className="justify-center px-3"
+          >
+            <Text variant="caption" color="muted-foreground" className="underline">
+              {translate(`premium.${page}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {failureMessage ? <Notice kind="error" message={failureMessage} /> : null}
+    </>
+  );
+}
