@@ -8,6 +8,7 @@ import { createDeviceConnectivity } from "@/services/device-connectivity";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
 import { createDevicePush } from "@/services/device-push";
 import { deviceTokenStorage } from "@/services/device-token-storage";
+import { createEventStream } from "@/services/event-stream";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, "");
 if (!apiUrl) {
@@ -19,6 +20,7 @@ registerApp({
   audioCache: createDeviceAudioCache(),
   billing: createDeviceBilling(),
   connectivity: createDeviceConnectivity(),
+  eventStream: createEventStream(apiUrl, WebSocket),
   httpClient: createHttpClient(apiUrl),
   layoutDirection: deviceLayoutDirection,
   push: createDevicePush(),

@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { AccountTasks } from "@/components/app/account-tasks";
 import { DirectionRestart } from "@/components/app/direction-restart";
+import { NotificationTasks } from "@/components/notifications/notification-tasks";
 import { useAppSelector } from "@/hooks/redux";
 import { useTheme } from "@/hooks/use-theme";
 import { selectUser } from "@/store/slices/session";
@@ -36,6 +37,7 @@ export default function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={hasTopics}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="blocked-people" />
           <Stack.Screen
             name="premium"
             options={{
@@ -50,6 +52,7 @@ export default function RootLayout(): ReactNode {
         </Stack.Protected>
       </Stack>
       {hasTopics && <AccountTasks key={user.id} />}
+      <NotificationTasks />
       <DirectionRestart />
     </ThemeProvider>
   );

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 import { createHttpClient } from "@/lib/http-client";
 import { registerApp } from "@/register-app";
+import { createEventStream } from "@/services/event-stream";
 
 import { FakeBilling } from "./fakeBilling";
 import { FakePush } from "./fakePush";
@@ -20,6 +21,7 @@ registerApp(
   {
     ...services,
     billing,
+    eventStream: createEventStream(services.apiUrl, WebSocket),
     httpClient: createHttpClient(services.apiUrl),
     push: new FakePush(),
     storage: AsyncStorage,

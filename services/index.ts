@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios";
 import type { AudioCache } from "./audio-cache";
 import type { Billing } from "./billing/billing";
 import type { Connectivity } from "./connectivity";
+import type { EventStream } from "./event-stream";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
 import type { Push } from "./push";
@@ -15,6 +16,7 @@ export interface Services {
   audioCache: AudioCache;
   billing: Billing;
   connectivity: Connectivity;
+  eventStream: EventStream;
   httpClient: AxiosInstance;
   layoutDirection: LayoutDirection;
   push: Push;

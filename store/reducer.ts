@@ -12,6 +12,8 @@ import {
 import { attemptsSlice } from "@/store/slices/attempts";
 import { cacheSlice } from "@/store/slices/cache";
 import { deviceSlice } from "@/store/slices/device";
+import { InvitationSchema, invitationSlice } from "@/store/slices/invitation";
+import { NotificationsSchema, notificationsSlice } from "@/store/slices/notifications";
 import { preferencesSlice } from "@/store/slices/preferences";
 import { quizSlice } from "@/store/slices/quiz";
 import { sessionSlice } from "@/store/slices/session";
@@ -22,6 +24,8 @@ export function createRootReducer(storage: KeyValueStorage) {
     attempts: attemptsSlice.reducer,
     cache: persistSlice(storage, cacheSlice, CacheSchema),
     device: deviceSlice.reducer,
+    invitation: persistSlice(storage, invitationSlice, InvitationSchema),
+    notifications: persistSlice(storage, notificationsSlice, NotificationsSchema),
     preferences: persistSlice(storage, preferencesSlice, PreferencesSchema),
     quiz: persistSlice(storage, quizSlice, QuizSchema),
     session: persistSlice(storage, sessionSlice, SessionSchema),

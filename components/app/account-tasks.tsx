@@ -1,6 +1,8 @@
 import { useAttemptSync } from "@/hooks/use-attempt-sync";
 import { useHomeRefresh } from "@/hooks/use-home-refresh";
 import { useLessonPrefetch } from "@/hooks/use-lesson-prefetch";
+import { useLiveUpdates } from "@/hooks/use-live-updates";
+import { useNotificationHandling } from "@/hooks/use-notification-handling";
 import { useProfileSync } from "@/hooks/use-profile-sync";
 import { usePurchaseSync } from "@/hooks/use-purchase-sync";
 
@@ -9,6 +11,8 @@ export function AccountTasks(): null {
   useAttemptSync();
   useHomeRefresh();
   useLessonPrefetch();
+  useLiveUpdates();
+  useNotificationHandling();
   useProfileSync();
   usePurchaseSync();
   return null;

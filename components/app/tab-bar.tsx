@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useFriendNewsCount } from "@/hooks/use-friend-news-count";
 import { useTranslation } from "@/hooks/use-translation";
 
 const TABS = [
@@ -20,6 +21,7 @@ const LABELS_WIDTH = 320;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { translate } = useTranslation();
+  const friendNewsCount = useFriendNewsCount();
   const maxLabelScale = useWindowDimensions().width / LABELS_WIDTH;
   return (
     <View
@@ -30,12 +32,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? "primary" : "muted-foreground";
+        const hasNews = routeName === "friends" && friendNewsCount > 0;
         return (
           <Touchable
             key={routeName}
             role="tab"
             aria-selected={isSelected}
-            accessibilityLabel={translate(labelKey)}
+            accessibilityLabel={
+              hasNews
+                ? translate("friends.tabWithNews", { total: friendNewsCount })
+                : translate(labelKey)
+            }
             onPress={() => navigation.navigate(routeName)}
             className="grow items-center gap-0.5"
           >
@@ -43,6 +50,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               className={`h-8 w-[52px] items-center justify-center rounded-full ${isSelected ? "bg-primary-tint" : "bg-transparent"}`}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+              {hasNews && (
+                <View className="absolute end-2 top-0 h-3.5 w-3.5 rounded-full border-2 border-background bg-destructive" />
+              )}
             </View>
             <Text
               variant="tab"

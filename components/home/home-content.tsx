@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 
+import { ReceivedCheers } from "@/components/friends/received-cheers";
 import { DailyLesson } from "@/components/home/daily-lesson";
 import { SyncNotices } from "@/components/home/sync-notices";
 import { WeeklyStats } from "@/components/home/weekly-stats";
+import { PermissionOffer } from "@/components/notifications/permission-offer";
 import { WeekStrip } from "@/components/streak/week-strip";
 import { Card } from "@/components/ui/card";
 import type { HomeView } from "@/store/home-selectors";
@@ -12,10 +14,12 @@ export function HomeContent({ home }: { home: HomeView }): ReactNode {
     <>
       <DailyLesson home={home} />
       <SyncNotices />
+      <ReceivedCheers />
       <Card className="py-3">
         <WeekStrip today={home.today} completedDates={home.completedDates} />
       </Card>
       <WeeklyStats home={home} />
+      <PermissionOffer />
     </>
   );
 }

@@ -1,15 +1,18 @@
 import { FakeBilling } from "@/dev/fakeBilling";
 import { FakePush } from "@/dev/fakePush";
+import { createEventStream } from "@/services/event-stream";
 import { createStore, startStore } from "@/store";
 import { flushPersistedState } from "@/store/persistence";
 import { startSession } from "@/store/session-thunks";
 
 import { buildHome, buildLesson, buildUser } from "./fixtures";
 import { API_URL, MockApi } from "./mock-api";
+import { createMockSocketClass } from "./mock-socket";
 
 /** A phone whose storage outlives the app, so that a test can launch it again. */
 export class TestPhone {
   readonly api = new MockApi();
+  readonly Socket = createMockSocketClass();
   readonly storedValues = new Map<string, string>();
   readonly cachedAudioUrls = new Set<string>();
   /** The direction passed to each restart. */
@@ -21,6 +24,7 @@ export class TestPhone {
 
   readonly services = {
     apiUrl: API_URL,
+    eventStream: createEventStream(API_URL, this.Socket),
     httpClient: this.api.httpClient,
     billing: new FakeBilling(),
     push: new FakePush(),

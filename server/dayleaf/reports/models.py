@@ -16,7 +16,7 @@ class ReportReason(StrEnum):
     OFFENSIVE_NAME = "offensive_name"
     UNWANTED_CONTACT = "unwanted_contact"
     IMPERSONATION = "impersonation"
-    OTHER = "other"
+    SOMETHING_ELSE = "something_else"
 
 
 class Report(Base):
