@@ -725,7 +725,7 @@ export type DeviceTokenRequest = {
   apns_environment?: ApnsEnvironment;
 };
 export type ReportReason =
-  "offensive_name" | "unwanted_contact" | "impersonation" | "other";
+  "offensive_name" | "unwanted_contact" | "impersonation" | "something_else";
 export type UserReportRequest = {
   reason: ReportReason;
 };

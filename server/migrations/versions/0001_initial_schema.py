@@ -431,7 +431,7 @@ def upgrade() -> None:
                 "offensive_name",
                 "unwanted_contact",
                 "impersonation",
-                "other",
+                "something_else",
                 name="reportreason",
                 native_enum=False,
                 length=32,
