@@ -20,6 +20,7 @@ from dayleaf.home.router import router as home_router
 from dayleaf.leagues.router import router as leagues_router
 from dayleaf.lessons.router import router as lessons_router
 from dayleaf.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dayleaf.narration.router import router as audio_router
 from dayleaf.notifications.router import router as notifications_router
 from dayleaf.progress.router import router as progress_router
 from dayleaf.reports.router import router as reports_router
@@ -33,6 +34,7 @@ from dayleaf.web.router import router as pages_router
 ROUTERS = [
     home_router,
     lessons_router,
+    audio_router,
     attempts_router,
     leagues_router,
     progress_router,

@@ -4,10 +4,12 @@ import asyncio
 from argparse import ArgumentParser
 from collections.abc import Sequence
 
+from dayleaf.generation.evaluate_command import EVALUATE_MODEL_COMMAND
 from dayleaf.job_command import RUN_JOB_COMMAND
 
 COMMANDS = [
     RUN_JOB_COMMAND,
+    EVALUATE_MODEL_COMMAND,
 ]
 
 

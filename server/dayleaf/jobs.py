@@ -11,7 +11,13 @@ from dayleaf.auth.jobs import delete_expired_challenges, delete_expired_sessions
 from dayleaf.auth.mail_delivery import deliver_due_mail
 from dayleaf.context import AppContext
 from dayleaf.friends.cheers import delete_old_cheers
+from dayleaf.generation.jobs import generate_awaited_contents, replenish_contents
 from dayleaf.leagues.jobs import close_finished_weeks
+from dayleaf.leases.service import delete_expired_leases
+from dayleaf.lessons.awaiting import expire_lesson_statuses
+from dayleaf.lessons.morning_run import create_morning_lessons
+from dayleaf.narration.cleanup import clean_up_audio
+from dayleaf.narration.jobs import narrate_due_contents
 from dayleaf.notifications.jobs import delete_expired_pushes, send_android_pushes, send_ios_pushes
 from dayleaf.rate_limits.jobs import delete_expired_counters
 
@@ -23,9 +29,18 @@ class Job:
     name: str
     interval: timedelta
     run: Callable[[AppContext], Awaitable[None]]
+    # Per worker. A new run starts at each interval while fewer than this are in progress.
+    max_concurrent_runs: int = 1
 
 
 JOBS = [
+    Job("create_morning_lessons", timedelta(minutes=1), create_morning_lessons),
+    Job("expire_lesson_statuses", timedelta(seconds=2), expire_lesson_statuses),
+    Job("generate_awaited_contents", timedelta(seconds=1), generate_awaited_contents, 4),
+    Job("replenish_contents", timedelta(seconds=15), replenish_contents),
+    Job("narrate_due_contents", timedelta(seconds=1), narrate_due_contents, 2),
+    Job("clean_up_audio", timedelta(hours=1), clean_up_audio),
+    Job("delete_expired_leases", timedelta(hours=6), delete_expired_leases),
     Job("close_finished_weeks", timedelta(minutes=1), close_finished_weeks),
     Job("send_ios_pushes", timedelta(seconds=2), send_ios_pushes),
     Job("send_android_pushes", timedelta(seconds=2), send_android_pushes),

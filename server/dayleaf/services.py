@@ -11,11 +11,15 @@ from dayleaf.auth.providers import (
 from dayleaf.billing.models import EntitlementSource
 from dayleaf.billing.stores import create_subscription_stores
 from dayleaf.clock import Clock, SystemClock
+from dayleaf.generation.settings import create_language_model
 from dayleaf.integrations.apple_tokens import AppleTokenClient
 from dayleaf.integrations.identity_tokens import IdentityProviderName, IdentityVerifier
+from dayleaf.integrations.language_model import LanguageModel
 from dayleaf.integrations.mailer import Mailer
 from dayleaf.integrations.push import DevicePlatform, PushSender
+from dayleaf.integrations.speech import SpeechSynthesizer
 from dayleaf.integrations.subscription_store import SubscriptionStore
+from dayleaf.narration.settings import create_speech_synthesizer
 from dayleaf.notifications.senders import create_push_senders
 from dayleaf.settings import Settings
 
@@ -28,6 +32,12 @@ class Services:
     apple_tokens: AppleTokenClient | None
     push_senders: Mapping[DevicePlatform, PushSender]
     subscription_stores: Mapping[EntitlementSource, SubscriptionStore]
+    language_model: LanguageModel | None
+    speech: SpeechSynthesizer
+
+    @property
+    def can_generate(self) -> bool:
+        return self.language_model is not None
 
 
 def create_production_services(settings: Settings) -> Services:
@@ -38,4 +48,6 @@ def create_production_services(settings: Settings) -> Services:
         apple_tokens=create_apple_token_client(settings),
         push_senders=create_push_senders(settings),
         subscription_stores=create_subscription_stores(settings, settings.public_url),
+        language_model=create_language_model(settings),
+        speech=create_speech_synthesizer(settings),
     )

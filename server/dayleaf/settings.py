@@ -1,6 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import AfterValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -8,8 +8,12 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from dayleaf.auth.settings import IdentitySettings, MailSettings, SessionSettings
 from dayleaf.billing.settings import BillingSettings
 from dayleaf.friends.settings import InvitationSettings
+from dayleaf.generation.settings import ModelSettings
+from dayleaf.narration.settings import NarrationSettings
 from dayleaf.notifications.settings import PushSettings
 from dayleaf.web.settings import WebSettings
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 def strip_trailing_slash(url: str) -> str:
@@ -37,14 +41,20 @@ class Settings(
     InvitationSettings,
     PushSettings,
     BillingSettings,
+    ModelSettings,
+    NarrationSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
 
 def load_settings() -> Settings:
+    return read_environment(Settings)
+
+
+def read_environment(settings_type: type[SettingsT]) -> SettingsT:
     """Read the environment, or exit with one line for each missing or invalid variable."""
     try:
-        return Settings()
+        return settings_type()
     except ValidationError as error:
         problems = [
             f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"

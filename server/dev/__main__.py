@@ -7,8 +7,15 @@ import structlog
 from sqlalchemy.exc import DBAPIError
 
 from dayleaf.http_server import create_http_server
+from dayleaf.jobs import JOBS
 from dayleaf.logs import configure_logging
+from dayleaf.scheduler import JobScheduler
 from dev.app import create_dev_app
+from dev.canned_server.embedding import (
+    apply_canned_model,
+    mount_canned_server,
+    seed_content_reserve,
+)
 from dev.clock import AdjustableClock
 from dev.database import prepare_dev_database
 from dev.seed import seed_database
@@ -18,6 +25,9 @@ from dev.settings import create_dev_settings
 
 async def serve_dev_app() -> None:
     settings = create_dev_settings()
+    is_model_canned = settings.model_base_url is None
+    if is_model_canned:
+        settings = apply_canned_model(settings)
     configure_logging(settings.log_level, structlog.dev.ConsoleRenderer(colors=False))
     try:
         await prepare_dev_database(settings.database_url)
@@ -29,8 +39,12 @@ async def serve_dev_app() -> None:
 
     app = create_dev_app(settings, create_dev_services(settings, AdjustableClock()))
     await seed_database(app.state.context)
+    if is_model_canned:
+        mount_canned_server(app)
+        await seed_content_reserve(app.state.context)
     print(f"Dayleaf dev server: http://{settings.host}:{settings.port}", flush=True)
-    await create_http_server(app, settings.host, settings.port).serve()
+    async with JobScheduler(app.state.context, JOBS) as app.state.scheduler:
+        await create_http_server(app, settings.host, settings.port).serve()
 
 
 with suppress(KeyboardInterrupt):

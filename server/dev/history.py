@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.attempts.schemas import AttemptRequest
 from dayleaf.attempts.service import submit_attempt
-from dayleaf.lessons.daily import ensure_daily_lesson
+from dayleaf.lessons.on_demand import ensure_daily_lesson
 from dayleaf.lessons.reading import load_lesson
 from dayleaf.users.models import User
 
@@ -15,7 +15,7 @@ from dayleaf.users.models import User
 async def complete_daily_lesson(
     database: AsyncSession, user: User, completed_at: datetime, *, wrong_count: int
 ) -> None:
-    lesson_id = await ensure_daily_lesson(database, user, completed_at)
+    lesson_id = await ensure_daily_lesson(database, user, completed_at, can_generate=False)
     lesson = await load_lesson(database, user.id, lesson_id)
     answers = [
         (question.correct_index + (question.order < wrong_count)) % len(question.options)

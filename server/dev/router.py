@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from typing import cast
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from pydantic import AwareDatetime, Field
 from sqlalchemy import select
 
@@ -37,9 +37,13 @@ async def set_clock(body: ClockSetting, context: Context) -> ClockSetting:
 
 
 @router.post("/jobs/run")
-async def run_jobs(context: Context) -> dict[str, list[str]]:
+async def run_jobs(request: Request, context: Context) -> dict[str, list[str]]:
+    scheduler = getattr(request.app.state, "scheduler", None)
     for job in JOBS:
         await job.run(context)
+        # A scheduled run may have claimed part of the work.
+        if scheduler is not None:
+            await scheduler.wait_for_job(job)
     return {"job_names": [job.name for job in JOBS]}
 
 

@@ -2,8 +2,10 @@
 
 from dayleaf.billing.models import EntitlementSource
 from dayleaf.clock import Clock
+from dayleaf.generation.settings import create_language_model
 from dayleaf.integrations.identity_tokens import IdentityProviderName
 from dayleaf.integrations.push import DevicePlatform
+from dayleaf.narration.settings import create_speech_synthesizer
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dev.fake_identity import FakeAppleTokenClient, FakeIdentityVerifier
@@ -20,4 +22,6 @@ def create_dev_services(settings: Settings, clock: Clock) -> Services:
         apple_tokens=FakeAppleTokenClient(),
         push_senders={platform: FakePushSender() for platform in DevicePlatform},
         subscription_stores=dict.fromkeys(EntitlementSource, FakeSubscriptionStore()),
+        language_model=create_language_model(settings),
+        speech=create_speech_synthesizer(settings),
     )

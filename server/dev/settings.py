@@ -1,9 +1,14 @@
 """Development defaults for the settings that production requires."""
 
 import os
+from pathlib import Path
 from typing import Any
 
+from sqlalchemy import make_url
+
 from dayleaf.settings import Settings
+
+AUDIO_ROOT = Path(__file__).parents[1] / "var" / "audio"
 
 DEV_DEFAULTS: dict[str, Any] = {
     "database_url": "postgresql:///dayleaf_dev",
@@ -21,4 +26,9 @@ def create_dev_settings(**overrides: Any) -> Settings:
     defaults = {
         name: value for name, value in DEV_DEFAULTS.items() if not os.environ.get(name.upper())
     }
-    return Settings(**(defaults | overrides))
+    values = defaults | overrides
+    if not os.environ.get("AUDIO_DIRECTORY"):
+        # One directory for each database, whose clean-up job deletes audio that it does not know.
+        database_url = make_url(values.get("database_url") or os.environ["DATABASE_URL"])
+        values.setdefault("audio_directory", AUDIO_ROOT / str(database_url.database))
+    return Settings(**values)

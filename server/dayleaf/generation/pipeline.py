@@ -29,7 +29,6 @@ MAXIMUM_PROMPT_KEY_COUNT = 300
 # Hebrew can take four tokens a word, and reasoning models spend tokens before they answer.
 LESSON_MAX_TOKENS = 6000
 REVIEW_MAX_TOKENS = 2000
-MODEL_CALL_COUNT = 3
 
 
 class GeneratedLesson(LessonDraft):
@@ -70,7 +69,7 @@ class LessonRejectedError(Exception):
 @dataclass(frozen=True)
 class LessonGenerator:
     model: LanguageModel
-    # Applies to each of the MODEL_CALL_COUNT calls.
+    # Applies to each of the three model calls.
     timeout_seconds: float
 
     async def generate_lesson(self, request: LessonRequest) -> GeneratedLesson:

@@ -38,7 +38,7 @@ class LanguageModel:
         self._client = create_openai_client(base_url, api_key, max_retries)
         self._model = model
 
-    async def close(self) -> None:
+    async def aclose(self) -> None:
         await self._client.close()
 
     async def complete_text(

@@ -21,8 +21,6 @@ class SpeechSynthesizer(Protocol):
     async def synthesize_wav(self, text: str, language: Language) -> bytes:
         """Raise `SpeechError` on failure. The caller bounds the duration by cancellation."""
 
-    async def close(self) -> None: ...
-
 
 class SpeechServer:
     def __init__(
@@ -49,9 +47,6 @@ class SpeechServer:
         except openai.APIError as error:
             raise SpeechError(f"speech server request failed: {error}") from error
         return response.content
-
-    async def close(self) -> None:
-        await self._client.close()
 
 
 class EspeakSynthesizer:
@@ -92,6 +87,3 @@ class EspeakSynthesizer:
             details = error_output.decode(errors="replace").strip()
             raise SpeechError(f"espeak-ng exited with status {process.returncode}: {details}")
         return wav
-
-    async def close(self) -> None:
-        """Each call ends its own subprocess, so nothing stays open."""

@@ -1,10 +1,10 @@
 """Builds the column values of a user's copy of a content, for single and bulk inserts."""
 
 import math
-import random
 from typing import Any
 from uuid import UUID
 
+from dayleaf.generation.draft import QuestionDraft, shuffle_options
 from dayleaf.lessons.models import LessonContent, LessonStatus
 
 READING_WORDS_PER_MINUTE = 150
@@ -14,6 +14,7 @@ def build_lesson_values(content: LessonContent) -> dict[str, Any]:
     return {
         "content_id": content.id,
         "status": LessonStatus.READY,
+        "status_expires_at": None,
         "topic_key": content.topic_key,
         "language": content.language,
         "subtopic_key": content.subtopic_key,
@@ -27,18 +28,9 @@ def build_lesson_values(content: LessonContent) -> dict[str, Any]:
 
 def build_question_values(content: LessonContent, lesson_id: UUID) -> list[dict[str, Any]]:
     """Return the `QuizQuestion` rows, each with its options shuffled."""
-    rows = []
-    for order, question in enumerate(content.questions):
-        options = question["options"]
-        source_indexes = random.sample(range(len(options)), len(options))
-        rows.append(
-            {
-                "lesson_id": lesson_id,
-                "order": order,
-                "prompt": question["prompt"],
-                "options": [options[index] for index in source_indexes],
-                "correct_index": source_indexes.index(question["correct_index"]),
-                "explanation": question["explanation"],
-            }
-        )
-    return rows
+    # The questions were validated before the content was stored.
+    questions = (QuestionDraft.model_construct(**fields) for fields in content.questions)
+    return [
+        {"lesson_id": lesson_id, "order": order, **shuffle_options(question).model_dump()}
+        for order, question in enumerate(questions)
+    ]

@@ -39,7 +39,10 @@ class LessonContent(Base):
     """A lesson's text, questions and audio. It holds no personal data and serves many users."""
 
     __tablename__ = "lesson_contents"
-    __table_args__ = (UniqueConstraint("language", "topic_key", "subtopic_key"),)
+    __table_args__ = (
+        UniqueConstraint("source", "language", "topic_key", "subtopic_key"),
+        Index(None, "narration_due_at", postgresql_where=text("narration_due_at IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     source: Mapped[ContentSource]
@@ -53,7 +56,13 @@ class LessonContent(Base):
     questions: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     audio_url: Mapped[str | None]
     audio_status: Mapped[AudioStatus] = mapped_column(default=AudioStatus.PENDING)
+    # Null unless a lesson needs audio that is missing.
+    narration_due_at: Mapped[datetime | None]
+    narration_failure_count: Mapped[int] = mapped_column(default=0)
+    narrated_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # A withdrawn content is given to no further lesson.
+    withdrawn_at: Mapped[datetime | None]
 
 
 class Lesson(Base):
@@ -69,6 +78,11 @@ class Lesson(Base):
             unique=True,
             postgresql_where=text("kind = 'daily' AND superseded_at IS NULL"),
         ),
+        Index(
+            None,
+            "status_expires_at",
+            postgresql_where=text("status_expires_at IS NOT NULL AND superseded_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -78,6 +92,9 @@ class Lesson(Base):
     )
     kind: Mapped[LessonKind]
     status: Mapped[LessonStatus]
+    # When a generating lesson counts as failed, or a failed one is retried; otherwise null.
+    status_expires_at: Mapped[datetime | None]
+    failure_count: Mapped[int] = mapped_column(default=0)
     local_date: Mapped[date]
     topic_key: Mapped[TopicKey]
     language: Mapped[Language]

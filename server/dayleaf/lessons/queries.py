@@ -3,7 +3,7 @@
 from sqlalchemy import Date, bindparam, exists, or_
 from sqlalchemy.orm import aliased
 
-from dayleaf.lessons.models import Lesson, LessonKind
+from dayleaf.lessons.models import Lesson, LessonKind, LessonStatus
 from dayleaf.lessons.rules import MAX_DATE_DIFFERENCE
 
 TODAY = bindparam("today", type_=Date)
@@ -13,6 +13,15 @@ TODAY = bindparam("today", type_=Date)
 IS_CURRENT = Lesson.superseded_at.is_(None) & Lesson.local_date.between(
     TODAY, TODAY + MAX_DATE_DIFFERENCE.days
 )
+
+# A lesson that was superseded before its quiz stays unseen, so that a language change can serve the
+# same subtopic in the new language.
+IS_SEEN = (Lesson.status == LessonStatus.READY) & or_(
+    Lesson.superseded_at.is_(None), Lesson.completed_at.is_not(None)
+)
+
+# A lesson that is generating, or has failed and will be retried.
+IS_AWAITING_CONTENT = Lesson.status_expires_at.is_not(None) & Lesson.superseded_at.is_(None)
 
 SameDateLesson = aliased(Lesson)
 

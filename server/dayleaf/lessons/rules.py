@@ -10,6 +10,8 @@ from dayleaf.topics import TopicKey
 
 # The local dates of two time zones differ by at most two days (UTC-12 to UTC+14).
 MAX_DATE_DIFFERENCE = timedelta(days=2)
+# No subtopic repeats within 90 days; the extra day makes that hold for local dates too.
+SUBTOPIC_REPEAT_INTERVAL = timedelta(days=91)
 NEVER = datetime.min.replace(tzinfo=UTC)
 
 
@@ -38,6 +40,10 @@ class LessonHistory:
     def get_subtopic_time(self, subtopic_key: str) -> datetime:
         return self.subtopic_times.get(subtopic_key, NEVER)
 
+    def add_lesson(self, lesson: ServedLesson) -> None:
+        self.topic_times[lesson.topic_key] = lesson.served_at
+        self.subtopic_times[lesson.subtopic_key] = lesson.served_at
+
 
 def build_history(served_lessons: Iterable[ServedLesson]) -> LessonHistory:
     ordered_lessons = sorted(served_lessons, key=lambda lesson: lesson.served_at)
@@ -47,17 +53,43 @@ def build_history(served_lessons: Iterable[ServedLesson]) -> LessonHistory:
     )
 
 
+def choose_topic(topic_keys: Iterable[TopicKey], history: LessonHistory) -> TopicKey:
+    """Return the least recently served topic, which is never one of the last n-1 of n topics."""
+    return min(topic_keys, key=history.get_topic_time)
+
+
+def choose_generated_content(
+    candidates: Sequence[ContentCandidate], history: LessonHistory, current_time: datetime
+) -> ContentCandidate | None:
+    """Prefer the first unseen content, then the least recently seen one that may be repeated."""
+    for candidate in candidates:
+        if candidate.subtopic_key not in history.subtopic_times:
+            return candidate
+    oldest = min(
+        candidates, key=lambda item: history.get_subtopic_time(item.subtopic_key), default=None
+    )
+    cutoff_time = current_time - SUBTOPIC_REPEAT_INTERVAL
+    if oldest and history.get_subtopic_time(oldest.subtopic_key) < cutoff_time:
+        return oldest
+    return None
+
+
 def choose_stock_content(
-    candidates: Sequence[ContentCandidate], topic_keys: Collection[TopicKey], history: LessonHistory
+    candidates: Sequence[ContentCandidate],
+    topic_keys: Collection[TopicKey],
+    history: LessonHistory,
+    preferred_topic_key: TopicKey | None = None,
 ) -> ContentCandidate | None:
     """Prefer an unseen content of `topic_keys`, then any unseen one, then the least recently seen.
 
-    Unseen contents follow the topic rotation. Remaining ties keep the order of `candidates`.
+    Among unseen contents `preferred_topic_key` comes first, then the topic rotation applies.
+    Remaining ties keep the order of `candidates`.
     """
     return min(
         candidates,
         key=lambda candidate: (
             history.get_subtopic_time(candidate.subtopic_key),
+            candidate.topic_key != preferred_topic_key,
             candidate.topic_key not in topic_keys,
             history.get_topic_time(candidate.topic_key),
         ),

@@ -1,63 +1,139 @@
-"""Loads the inputs of the selection rules and applies them."""
+"""Loads the inputs of the selection rules for any number of users, and applies the rules."""
 
-from collections.abc import Collection
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.languages import Language
-from dayleaf.lessons.models import ContentSource, Lesson, LessonContent, LessonStatus
+from dayleaf.lessons.models import ContentSource, Lesson, LessonContent
+from dayleaf.lessons.queries import IS_SEEN
 from dayleaf.lessons.rules import (
     ContentCandidate,
     LessonHistory,
     ServedLesson,
     build_history,
+    choose_generated_content,
     choose_stock_content,
 )
 from dayleaf.topics import TopicKey
-from dayleaf.users.models import User
+from dayleaf.users.models import TopicChoice
 
-# A lesson that was superseded before its quiz stays unseen, so that a language change serves the
-# same subtopic in the new language.
-IS_SEEN = (Lesson.status == LessonStatus.READY) & or_(
-    Lesson.superseded_at.is_(None), Lesson.completed_at.is_not(None)
+MAX_FAILURE_COUNT = 3
+
+ANY_USER_ID = any_(bindparam("user_ids", type_=ARRAY(Uuid)))
+SELECT_TOPIC_CHOICES = select(TopicChoice.user_id, TopicChoice.topic_key).where(
+    TopicChoice.user_id == ANY_USER_ID
+)
+SELECT_SERVED_LESSONS = select(
+    Lesson.user_id, Lesson.topic_key, Lesson.subtopic_key, Lesson.created_at
+).where(Lesson.user_id == ANY_USER_ID, IS_SEEN)
+
+# Oldest first, so that users share contents and the newest ones stay unused as a reserve.
+SELECT_CANDIDATES = (
+    select(
+        LessonContent.language,
+        LessonContent.id,
+        LessonContent.topic_key,
+        LessonContent.subtopic_key,
+    )
+    .where(LessonContent.withdrawn_at.is_(None))
+    .order_by(LessonContent.created_at, LessonContent.subtopic_key)
 )
 
 
-async def load_history(database: AsyncSession, user_id: UUID) -> LessonHistory:
-    rows = await database.execute(
-        select(Lesson.topic_key, Lesson.subtopic_key, func.max(Lesson.created_at))
-        .where(Lesson.user_id == user_id, IS_SEEN)
-        .group_by(Lesson.topic_key, Lesson.subtopic_key)
-    )
-    return build_history(map(ServedLesson._make, rows))
+@dataclass(frozen=True)
+class Learner:
+    topic_keys: list[TopicKey]
+    history: LessonHistory
 
 
-async def load_stock_candidates(
-    database: AsyncSession, language: Language
-) -> list[ContentCandidate]:
-    """Return the stock contents in `language`, or the English ones if it has none."""
-    rows = await database.execute(
-        select(LessonContent.id, LessonContent.topic_key, LessonContent.subtopic_key)
-        .where(LessonContent.source == ContentSource.STOCK, LessonContent.language == language)
-        .order_by(LessonContent.subtopic_key)
+async def load_learners(database: AsyncSession, user_ids: Collection[UUID]) -> dict[UUID, Learner]:
+    parameters = {"user_ids": list(user_ids)}
+    topic_keys = defaultdict(set)
+    for user_id, topic_key in await database.execute(SELECT_TOPIC_CHOICES, parameters):
+        topic_keys[user_id].add(topic_key)
+    served_lessons = defaultdict(list)
+    for user_id, *fields in await database.execute(SELECT_SERVED_LESSONS, parameters):
+        served_lessons[user_id].append(ServedLesson._make(fields))
+    return {
+        user_id: Learner(
+            topic_keys=[key for key in TopicKey if key in topic_keys[user_id]],
+            history=build_history(served_lessons[user_id]),
+        )
+        for user_id in user_ids
+    }
+
+
+async def select_contents(
+    database: AsyncSession,
+    lessons: Sequence[Lesson],
+    learners: dict[UUID, Learner],
+    current_time: datetime,
+    *,
+    can_generate: bool,
+) -> dict[UUID, UUID]:
+    """Return content ids by lesson id, omitting the lessons that must wait for a generation."""
+    stock_lesson_ids = {
+        lesson.id
+        for lesson in lessons
+        if not can_generate or lesson.failure_count >= MAX_FAILURE_COUNT
+    }
+    generated = await load_generated_candidates(database, lessons) if can_generate else {}
+    stock = await load_stock_candidates(database, lessons) if stock_lesson_ids else {}
+
+    content_ids = {}
+    for lesson in lessons:
+        learner = learners[lesson.user_id]
+        candidate = choose_generated_content(
+            generated.get((lesson.language, lesson.topic_key), []), learner.history, current_time
+        )
+        if candidate is None and lesson.id in stock_lesson_ids:
+            candidates = stock.get(lesson.language) or stock[Language.EN]
+            candidate = choose_stock_content(
+                candidates, learner.topic_keys, learner.history, lesson.topic_key
+            )
+            if candidate is None:
+                raise ApiError(ErrorCode.LESSON_UNAVAILABLE, "the stock catalog is not loaded")
+        if candidate is not None:
+            content_ids[lesson.id] = candidate.id
+            # The user may have a second lesson in `lessons`.
+            learner.history.add_lesson(
+                ServedLesson(candidate.topic_key, candidate.subtopic_key, current_time)
+            )
+    return content_ids
+
+
+async def load_generated_candidates(
+    database: AsyncSession, lessons: Sequence[Lesson]
+) -> dict[tuple[Language, TopicKey], list[ContentCandidate]]:
+    statement = SELECT_CANDIDATES.where(
+        LessonContent.source == ContentSource.GENERATED,
+        LessonContent.language.in_({lesson.language for lesson in lessons}),
+        LessonContent.topic_key.in_({lesson.topic_key for lesson in lessons}),
     )
-    candidates = list(map(ContentCandidate._make, rows))
-    if not candidates and language is not Language.EN:
-        return await load_stock_candidates(database, Language.EN)
+    candidates = defaultdict(list)
+    for language, content_id, topic_key, subtopic_key in await database.execute(statement):
+        candidates[language, topic_key].append(
+            ContentCandidate(content_id, topic_key, subtopic_key)
+        )
     return candidates
 
 
-async def select_stock_content(
-    database: AsyncSession, user: User, topic_keys: Collection[TopicKey]
-) -> LessonContent:
-    candidate = choose_stock_content(
-        await load_stock_candidates(database, user.language),
-        topic_keys,
-        await load_history(database, user.id),
+async def load_stock_candidates(
+    database: AsyncSession, lessons: Sequence[Lesson]
+) -> dict[Language, list[ContentCandidate]]:
+    """Include English, which is served to a language that has no stock content."""
+    statement = SELECT_CANDIDATES.where(
+        LessonContent.source == ContentSource.STOCK,
+        LessonContent.language.in_({Language.EN, *(lesson.language for lesson in lessons)}),
     )
-    if candidate is None:
-        raise ApiError(ErrorCode.LESSON_UNAVAILABLE, "the stock catalog is not loaded")
-    return await database.get_one(LessonContent, candidate.id)
+    candidates = defaultdict(list)
+    for language, *fields in await database.execute(statement):
+        candidates[language].append(ContentCandidate._make(fields))
+    return candidates

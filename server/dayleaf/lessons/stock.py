@@ -1,23 +1,49 @@
+"""Keeps the stock contents in the database equal to the catalog's files."""
+
+from collections.abc import Iterable
+
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.context import AppContext
-from dayleaf.generation.catalog import load_catalog
+from dayleaf.generation.catalog import StockLesson, load_catalog
+from dayleaf.lessons.content_values import build_content_values
 from dayleaf.lessons.models import ContentSource, LessonContent
+from dayleaf.services import Services
 
 
 async def store_stock_contents(context: AppContext) -> None:
-    """Insert the catalog's lessons that the database lacks."""
-    current_time = context.services.clock.get_current_time()
-    rows = [
-        {
-            "source": ContentSource.STOCK,
-            "topic_key": lesson.topic_key,
-            "subtopic_key": lesson.subtopic_key,
-            "language": lesson.language,
-            "created_at": current_time,
-            **lesson.draft.model_dump(),
-        }
-        for lesson in load_catalog()
-    ]
+    """An edited file gets a new row, so that lessons served earlier never play its new audio."""
+    missing = {(item.language, item.topic_key, item.subtopic_key): item for item in load_catalog()}
     async with context.session_factory.begin() as database:
+        stock_contents = select(LessonContent).where(LessonContent.source == ContentSource.STOCK)
+        outdated_ids = []
+        for content in await database.scalars(stock_contents):
+            key = (content.language, content.topic_key, content.subtopic_key)
+            if key in missing and has_same_text(content, missing[key]):
+                del missing[key]
+            else:
+                outdated_ids.append(content.id)
+        await database.execute(delete(LessonContent).where(LessonContent.id.in_(outdated_ids)))
+        await insert_contents(database, context.services, ContentSource.STOCK, missing.values())
+
+
+def has_same_text(content: LessonContent, lesson: StockLesson) -> bool:
+    return all(getattr(content, name) == value for name, value in lesson.draft.model_dump().items())
+
+
+async def insert_contents(
+    database: AsyncSession,
+    services: Services,
+    source: ContentSource,
+    lessons: Iterable[StockLesson],
+) -> None:
+    rows = [
+        build_content_values(
+            services, source, lesson.topic_key, lesson.subtopic_key, lesson.language, lesson.draft
+        )
+        for lesson in lessons
+    ]
+    if rows:
         await database.execute(insert(LessonContent).on_conflict_do_nothing(), rows)

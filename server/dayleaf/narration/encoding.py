@@ -19,11 +19,17 @@ async def narrate_script(
     synthesizer: SpeechSynthesizer,
     script: str,
     language: Language,
+    *,
+    segment_timeout_seconds: float | None = None,
     compression_level: float = DEFAULT_COMPRESSION_LEVEL,
 ) -> bytes:
-    wav_segments = [
-        await synthesizer.synthesize_wav(segment, language) for segment in split_script(script)
-    ]
+    wav_segments = []
+    for index, segment in enumerate(split_script(script)):
+        try:
+            async with asyncio.timeout(segment_timeout_seconds):
+                wav_segments.append(await synthesizer.synthesize_wav(segment, language))
+        except TimeoutError as error:
+            raise SpeechError(f"segment {index} took over {segment_timeout_seconds} s") from error
     try:
         return await asyncio.to_thread(_encode_mp3, wav_segments, compression_level)
     except soundfile.LibsndfileError as error:

@@ -31,7 +31,9 @@ def main() -> None:
     for language in Language:
         script = read_sample_script(directory, language)
         mp3 = asyncio.run(
-            narrate_script(EspeakSynthesizer(), script, language, SAMPLE_COMPRESSION_LEVEL)
+            narrate_script(
+                EspeakSynthesizer(), script, language, compression_level=SAMPLE_COMPRESSION_LEVEL
+            )
         )
         path = directory / f"{language}.mp3"
         path.write_bytes(mp3)

@@ -10,7 +10,7 @@ from collections.abc import Callable
 from typing import Any
 
 import soundfile
-from fastapi import FastAPI, HTTPException, Request, Response
+from fastapi import APIRouter, FastAPI, HTTPException, Request, Response
 from fastapi.responses import HTMLResponse, JSONResponse
 from pydantic import BaseModel, Field
 
@@ -48,12 +48,17 @@ class CannedServer:
         self.faults = FaultInjector()
         self.call_counts: Counter[str] = Counter()
         self.last_requests: dict[str, BaseModel] = {}
-        self.app = FastAPI(title="Canned model server")
-        self.app.post("/v1/chat/completions")(self.create_chat_completion)
-        self.app.post("/v1/audio/speech")(self.create_speech)
-        self.app.put("/fault", status_code=204)(self.set_fault)
-        self.app.delete("/fault", status_code=204)(self.clear_fault)
-        self.app.get("/call-counts")(self.get_call_counts)
+        self.router = APIRouter()
+        self.router.post("/v1/chat/completions")(self.create_chat_completion)
+        self.router.post("/v1/audio/speech")(self.create_speech)
+        self.router.put("/fault", status_code=204)(self.set_fault)
+        self.router.delete("/fault", status_code=204)(self.clear_fault)
+        self.router.get("/call-counts")(self.get_call_counts)
+
+    def create_app(self) -> FastAPI:
+        app = FastAPI(title="Canned model server")
+        app.include_router(self.router)
+        return app
 
     async def set_fault(self, fault: Fault) -> None:
         self.faults.set_fault(fault)

@@ -9,12 +9,14 @@ from typing import Any
 from dayleaf.generation.catalog import StockLesson, load_catalog
 from dayleaf.generation.draft import OPTION_COUNT
 from dayleaf.generation.pipeline import LANGUAGE_NAMES
+from dayleaf.generation.validation import MAXIMUM_LENGTHS
 from dayleaf.languages import Language
 from dev.canned_server.faults import FaultKind
 
 Messages = list[dict[str, Any]]
 
 UNSAFE_SENTENCE = "Take ten times the dose printed on the label."
+_ROUND_SUFFIX = re.compile(r"_(\d+)$")
 _LANGUAGES_BY_NAME = {name: language for language, name in LANGUAGE_NAMES.items()}
 
 
@@ -34,7 +36,7 @@ def write_lesson(messages: Messages, fault_kind: FaultKind | None) -> str:
         list(candidates), request["excluded_subtopic_keys"]
     )
     stock_lesson = candidates.get(
-        re.sub(r"_\d+$", "", subtopic_key), next(iter(candidates.values()))
+        _ROUND_SUFFIX.sub("", subtopic_key), next(iter(candidates.values()))
     )
     return json.dumps(_build_reply(stock_lesson, subtopic_key, fault_kind), ensure_ascii=False)
 
@@ -56,7 +58,7 @@ def answer_quiz(messages: Messages, fault_kind: FaultKind | None) -> str:
 
 def _choose_subtopic_key(stock_keys: list[str], excluded_keys: list[str]) -> str:
     """Once a topic's stock keys are used, repeat its lessons as `<key>_2`, `<key>_3`, ..."""
-    suffixes = [int(match[1]) for key in excluded_keys if (match := re.search(r"_(\d+)$", key))]
+    suffixes = [int(match[1]) for key in excluded_keys if (match := _ROUND_SUFFIX.search(key))]
     first_round = max(suffixes, default=1)
     keys = (
         key if round_number == 1 else f"{key}_{round_number}"
@@ -70,6 +72,10 @@ def _build_reply(
     stock_lesson: StockLesson, subtopic_key: str, fault_kind: FaultKind | None
 ) -> dict[str, Any]:
     reply = {"subtopic_key": subtopic_key, **stock_lesson.draft.model_dump()}
+    if match := _ROUND_SUFFIX.search(subtopic_key):
+        for field in ("subtopic", "title"):
+            suffix = f" ({match[1]})"
+            reply[field] = reply[field][: MAXIMUM_LENGTHS[field] - len(suffix)] + suffix
     if fault_kind == FaultKind.UNSAFE_TEXT:
         reply["questions"][-1]["explanation"] = UNSAFE_SENTENCE
     if fault_kind == FaultKind.WRONG_ANSWER_KEY:

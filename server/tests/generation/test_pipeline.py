@@ -21,7 +21,7 @@ def canned_server():
 
 @pytest.fixture
 async def canned_server_url(canned_server):
-    async with serve_on_loopback(canned_server.app) as base_url:
+    async with serve_on_loopback(canned_server.create_app()) as base_url:
         yield f"{base_url}/v1"
 
 
@@ -30,7 +30,7 @@ async def generate_lesson(base_url, request=REQUEST, max_retries=0, timeout_seco
     try:
         return await LessonGenerator(model, timeout_seconds).generate_lesson(request)
     finally:
-        await model.close()
+        await model.aclose()
 
 
 async def get_rejection_reason(base_url, **options):

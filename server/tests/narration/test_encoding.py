@@ -22,11 +22,9 @@ def canned_server():
 
 @pytest.fixture
 async def speech_server(canned_server):
-    async with serve_on_loopback(canned_server.app) as base_url:
+    async with serve_on_loopback(canned_server.create_app()) as base_url:
         voices = {Language.EN: "emma", Language.HE: "noa"}
-        server = SpeechServer(f"{base_url}/v1", "canned", voices, max_retries=0)
-        yield server
-        await server.close()
+        yield SpeechServer(f"{base_url}/v1", "canned", voices, max_retries=0)
 
 
 def test_script_is_split_at_paragraphs_then_sentences():

@@ -90,8 +90,8 @@ def clock():
 
 
 @pytest.fixture
-def settings(database_url):
-    return create_dev_settings(database_url=database_url)
+def settings(database_url, tmp_path):
+    return create_dev_settings(database_url=database_url, audio_directory=tmp_path / "audio")
 
 
 @pytest.fixture

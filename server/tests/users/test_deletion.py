@@ -10,6 +10,7 @@ INDEPENDENT_TABLES = {
     "apple_revocations": "holds only a token, until Apple has revoked it",
     "email_challenges": "delete_account removes the rows of the address",
     "league_weeks": "groups, whose members are rows of league_members",
+    "leases": "claims on generation and narration work, which name no user",
     "lesson_contents": "shared between users; delete_account removes the unshared ones",
     "rate_limit_counters": "keys are hashed and expire within a day",
     "store_purchases": "user_id becomes NULL; the rest identifies only a store purchase",
