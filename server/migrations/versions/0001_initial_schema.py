@@ -80,6 +80,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
+        "leases",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_leases")),
+    )
+    op.create_table(
         "lesson_contents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -134,14 +141,26 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("narration_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("narration_failure_count", sa.Integer(), nullable=False),
+        sa.Column("narrated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_contents")),
         sa.UniqueConstraint(
+            "source",
             "language",
             "topic_key",
             "subtopic_key",
-            name=op.f("uq_lesson_contents_language_topic_key_subtopic_key"),
+            name=op.f("uq_lesson_contents_source_language_topic_key_subtopic_key"),
         ),
+    )
+    op.create_index(
+        op.f("ix_lesson_contents_narration_due_at"),
+        "lesson_contents",
+        ["narration_due_at"],
+        unique=False,
+        postgresql_where=sa.text("narration_due_at IS NOT NULL"),
     )
     op.create_table(
         "rate_limit_counters",
@@ -352,6 +371,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("status_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column(
             "topic_key",
@@ -404,6 +425,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
     )
     op.create_index(op.f("ix_lessons_content_id"), "lessons", ["content_id"], unique=False)
+    op.create_index(
+        op.f("ix_lessons_status_expires_at"),
+        "lessons",
+        ["status_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status_expires_at IS NOT NULL AND superseded_at IS NULL"),
+    )
     op.create_index(
         op.f("ix_lessons_user_id_local_date"), "lessons", ["user_id", "local_date"], unique=False
     )
@@ -692,6 +720,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("kind = 'daily' AND superseded_at IS NULL"),
     )
     op.drop_index(op.f("ix_lessons_user_id_local_date"), table_name="lessons")
+    op.drop_index(
+        op.f("ix_lessons_status_expires_at"),
+        table_name="lessons",
+        postgresql_where=sa.text("status_expires_at IS NOT NULL AND superseded_at IS NULL"),
+    )
     op.drop_index(op.f("ix_lessons_content_id"), table_name="lessons")
     op.drop_table("lessons")
     op.drop_index(op.f("ix_league_members_group_id"), table_name="league_members")
@@ -710,7 +743,13 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("used_nonces")
     op.drop_table("rate_limit_counters")
+    op.drop_index(
+        op.f("ix_lesson_contents_narration_due_at"),
+        table_name="lesson_contents",
+        postgresql_where=sa.text("narration_due_at IS NOT NULL"),
+    )
     op.drop_table("lesson_contents")
+    op.drop_table("leases")
     op.drop_index(
         "ix_league_weeks_open",
         table_name="league_weeks",
