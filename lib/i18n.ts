@@ -1,5 +1,5 @@
 import { I18n } from "i18n-js";
-import { de, en, es, fr, he, pt } from "make-plural/cardinals";
+import { de, en, es, fr, he, pt_PT } from "make-plural/cardinals";
 
 import { formatNumber } from "@/lib/format";
 import { translations, type TranslationKey } from "@/locales";
@@ -11,7 +11,9 @@ export type Translate = (key: TranslationKey, values?: TranslationValues) => str
 const i18n = new I18n(translations);
 
 // Hermes has no Intl.PluralRules. A category that a text omits falls back to "other".
-for (const [language, getCategory] of Object.entries({ de, en, es, fr, he, pt })) {
+// Portuguese says "0 pontos" in Brazil too, which only the pt_PT rule gives.
+const pluralRules = { de, en, es, fr, he, pt: pt_PT };
+for (const [language, getCategory] of Object.entries(pluralRules)) {
   i18n.pluralization.register(language, (_i18n, count) => [getCategory(count), "other"]);
 }
 

@@ -1,6 +1,7 @@
 import type { AppThunk } from "@/store";
 import { generatedApi, type SessionResponse } from "@/store/api/generated";
 import { deleteAttempt, loadAttempts } from "@/store/attempt-storage";
+import { flushPersistedState } from "@/store/persistence";
 import { sessionEnded } from "@/store/session-actions";
 import { queueLoaded } from "@/store/slices/attempts";
 import { sessionStarted } from "@/store/slices/session";
@@ -20,6 +21,8 @@ export function startSession(session: SessionResponse): AppThunk<Promise<void>> 
     if (currentUser && currentUser.id !== session.user.id) {
       dispatch(sessionEnded({ reason: "signed_out" }));
     }
+    // The previous account must be off the disk first, or a crash would pair it with this token.
+    await dispatch(flushPersistedState());
     await tokenStorage.saveToken(session.session_token);
     await dispatch(openSession(session));
   };
