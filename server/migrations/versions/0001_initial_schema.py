@@ -604,6 +604,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "companion", name="chatrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_chat_messages_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("lesson_id", "order", name=op.f("uq_chat_messages_lesson_id_order")),
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -701,6 +722,7 @@ def downgrade() -> None:
     op.drop_table("quiz_questions")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_table("chat_messages")
     op.drop_index(op.f("ix_attempts_user_id_points_week_start"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_local_date"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_lesson_id"), table_name="attempts")
