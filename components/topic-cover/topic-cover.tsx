@@ -1,5 +1,7 @@
-import { memo } from "react";
+import { memo, type ComponentType } from "react";
 import { View } from "react-native";
+
+import type { TopicKey } from "@/store/api/generated";
 
 import { ArtsCultureScene } from "./scenes/arts-culture";
 import { EconomicsScene } from "./scenes/economics";
@@ -14,7 +16,7 @@ import { ScienceScene } from "./scenes/science";
 import { SpaceScene } from "./scenes/space";
 import { TechnologyScene } from "./scenes/technology";
 
-const SCENES = {
+const SCENES: Record<TopicKey, ComponentType> = {
   arts_culture: ArtsCultureScene,
   economics: EconomicsScene,
   geography: GeographyScene,
@@ -30,7 +32,7 @@ const SCENES = {
 };
 
 interface TopicCoverProps {
-  topicKey: keyof typeof SCENES;
+  topicKey: TopicKey;
   height: number;
 }
 
