@@ -37,6 +37,9 @@ export default function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={hasTopics}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="lessons/[id]/index" />
+          <Stack.Screen name="lessons/[id]/quiz" />
+          <Stack.Screen name="lessons/[id]/results" />
           <Stack.Screen name="blocked-people" />
           <Stack.Screen
             name="premium"

@@ -18,13 +18,15 @@ function isLanguage(code: string): code is Language {
   return code in LANGUAGE_NAMES;
 }
 
+export function getLanguageCode(localeTag: string): string {
+  const code = localeTag.toLowerCase().replace(/[-_].*/, "");
+  // Android reports Hebrew by its withdrawn ISO 639 code.
+  return code === "iw" ? "he" : code;
+}
+
 /** Returns the first supported language among the device's BCP 47 `localeTags`. */
 export function resolveLanguage(localeTags: string[]): Language {
-  const codes = localeTags
-    .map((tag) => tag.toLowerCase().replace(/[-_].*/, ""))
-    // Android reports Hebrew by its withdrawn ISO 639 code.
-    .map((code) => (code === "iw" ? "he" : code));
-  return codes.find(isLanguage) ?? "en";
+  return localeTags.map(getLanguageCode).find(isLanguage) ?? "en";
 }
 
 export function getDirection(language: Language): Direction {

@@ -6,6 +6,7 @@ import * as v from "valibot";
 
 import { TOPIC_KEYS } from "@/constants/topics";
 import { LANGUAGES } from "@/lib/languages";
+import { PLAYBACK_RATES } from "@/lib/playback";
 
 const LanguageSchema = v.picklist(LANGUAGES);
 const TextSizeSchema = v.picklist(["normal", "large", "xl"]);
@@ -68,6 +69,7 @@ export const CacheSchema = v.object({
 export const PreferencesSchema = v.object({
   language: LanguageSchema,
   textSize: TextSizeSchema,
+  playbackRate: v.optional(v.picklist(PLAYBACK_RATES)),
   isLanguageUnsynced: v.boolean(),
   isTextSizeUnsynced: v.boolean(),
   restartDirection: v.nullable(v.picklist(["ltr", "rtl"])),

@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { getLocales } from "expo-localization";
 
 import { resolveLanguage, type Direction } from "@/lib/languages";
+import type { PlaybackRate } from "@/lib/playback";
 import {
   generatedApi,
   type Language,
@@ -13,6 +14,7 @@ import { sessionStarted } from "@/store/slices/session";
 export type PreferencesState = {
   language: Language;
   textSize: TextSize;
+  playbackRate: PlaybackRate;
   /** Chosen on this phone and not yet saved to the account, so the account's value loses. */
   isLanguageUnsynced: boolean;
   isTextSizeUnsynced: boolean;
@@ -40,6 +42,7 @@ export const preferencesSlice = createSlice({
   initialState: (): PreferencesState => ({
     language: resolveLanguage(getLocales().map((locale) => locale.languageTag)),
     textSize: "normal",
+    playbackRate: 1,
     isLanguageUnsynced: false,
     isTextSizeUnsynced: false,
     restartDirection: null,
@@ -53,6 +56,9 @@ export const preferencesSlice = createSlice({
     textSizeChosen(state, { payload }: PayloadAction<TextSize>) {
       state.textSize = payload;
       state.isTextSizeUnsynced = true;
+    },
+    playbackRateChosen(state, { payload }: PayloadAction<PlaybackRate>) {
+      state.playbackRate = payload;
     },
     restartRequested(
       state,
@@ -80,6 +86,7 @@ export const preferencesSlice = createSlice({
 
 export const {
   languageChosen,
+  playbackRateChosen,
   restartRequested,
   restartSucceeded,
   resumePathOpened,

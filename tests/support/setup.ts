@@ -18,6 +18,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("expo-audio", () => require("./mock-audio"));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: () => require("node:crypto").randomUUID(),

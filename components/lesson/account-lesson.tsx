@@ -1,0 +1,25 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { LessonScreen } from "@/components/lesson/lesson-screen";
+import { useAppSelector } from "@/hooks/redux";
+import { useTranslation } from "@/hooks/use-translation";
+import type { LessonResponse } from "@/store/api/generated";
+
+export function AccountLesson({ lesson }: { lesson: LessonResponse }): ReactNode {
+  const { translate } = useTranslation();
+  const router = useRouter();
+  const isQuizStarted = useAppSelector(
+    (state) => lesson.id in state.quiz.progressByLessonId,
+  );
+  const startKey = lesson.can_earn_points ? "lesson.takeQuiz" : "lesson.retakeQuiz";
+
+  return (
+    <LessonScreen
+      lesson={lesson}
+      caption={translate("common.minutes", { count: lesson.reading_minutes })}
+      quizLabel={translate(isQuizStarted ? "lesson.continueQuiz" : startKey)}
+      onOpenQuiz={() => router.navigate(`/lessons/${lesson.id}/quiz`)}
+    />
+  );
+}
