@@ -8,11 +8,13 @@ from fastapi import FastAPI
 from dayleaf.attempts.router import router as attempts_router
 from dayleaf.auth.router import router as auth_router
 from dayleaf.billing.router import router as billing_router
+from dayleaf.chat.router import router as chat_router
 from dayleaf.context import AppContext
 from dayleaf.error_handlers import add_error_handlers
 from dayleaf.errors import ErrorResponse
 from dayleaf.events.listener import run_event_listener
 from dayleaf.events.router import router as events_router
+from dayleaf.extra_lessons.router import router as extra_lessons_router
 from dayleaf.friends.pages import router as invitation_router
 from dayleaf.friends.router import router as friends_router
 from dayleaf.health import router as health_router
@@ -34,6 +36,8 @@ from dayleaf.web.router import router as pages_router
 ROUTERS = [
     home_router,
     lessons_router,
+    extra_lessons_router,
+    chat_router,
     audio_router,
     attempts_router,
     leagues_router,

@@ -69,6 +69,9 @@ class ErrorCode(StrEnum):
     PURCHASE_INVALID = "purchase_invalid", 422
     PURCHASE_OWNED_BY_OTHER_ACCOUNT = "purchase_owned_by_other_account", 409
     STORE_UNAVAILABLE = "store_unavailable", 503
+    EXTRA_LESSON_LIMIT_REACHED = "extra_lesson_limit_reached", 429
+    QUESTION_LIMIT_REACHED = "question_limit_reached", 429
+    COMPANION_UNAVAILABLE = "companion_unavailable", 503
 
 
 class ErrorResponse(BaseModel):

@@ -7,6 +7,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dayleaf.auth.settings import IdentitySettings, MailSettings, SessionSettings
 from dayleaf.billing.settings import BillingSettings
+from dayleaf.chat.settings import ChatSettings
 from dayleaf.friends.settings import InvitationSettings
 from dayleaf.generation.settings import ModelSettings
 from dayleaf.narration.settings import NarrationSettings
@@ -42,6 +43,7 @@ class Settings(
     PushSettings,
     BillingSettings,
     ModelSettings,
+    ChatSettings,
     NarrationSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)

@@ -27,7 +27,9 @@ OPTION_LENGTH_RATIO = 1.4
 OPTION_LENGTH_MARGIN = 10
 
 # HTML tags, Markdown emphasis, headings, lists and code, links, and control characters.
-_MARKUP = regex.compile(r"(?m)</?[a-zA-Z][^>]*>|\*\*|`|^(#+|[-*]) |https?://|www\.|[^\P{Cc}\n]")
+MARKUP_PATTERN = regex.compile(
+    r"(?m)</?[a-zA-Z][^>]*>|\*\*|`|^(#+|[-*]) |https?://|www\.|[^\P{Cc}\n]"
+)
 
 
 class ViolationCode(StrEnum):
@@ -94,7 +96,7 @@ def _check_text_fields(draft: LessonDraft) -> Iterator[Violation]:
         if len(text) > maximum_length:
             message = f"has {len(text)} characters, expected at most {maximum_length}"
             yield Violation(ViolationCode.TEXT_LENGTH, field, message)
-        if match := _MARKUP.search(text):
+        if match := MARKUP_PATTERN.search(text):
             message = f"contains {match.group()!r}, expected plain text without markup or links"
             yield Violation(ViolationCode.MARKUP, field, message)
 

@@ -28,9 +28,10 @@ def build_generating_lesson(
     topic_key: TopicKey,
     current_time: datetime,
     timeout: timedelta,
+    lesson_id: UUID | None = None,
 ) -> Lesson:
     return Lesson(
-        id=uuid4(),
+        id=lesson_id or uuid4(),
         user_id=user_id,
         kind=kind,
         local_date=local_date,

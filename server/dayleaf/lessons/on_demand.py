@@ -54,6 +54,7 @@ async def create_lesson(
     current_time: datetime,
     *,
     can_generate: bool,
+    lesson_id: UUID | None = None,
 ) -> UUID:
     """Create a lesson for today, on `topic_key` or else the next topic of the user's rotation.
 
@@ -72,6 +73,7 @@ async def create_lesson(
         topic_key=topic_key or choose_topic(learner.topic_keys, learner.history),
         current_time=current_time,
         timeout=ON_DEMAND_TIMEOUT,
+        lesson_id=lesson_id,
     )
     await assign_contents(database, [lesson], learners, current_time, can_generate=can_generate)
     return lesson.id

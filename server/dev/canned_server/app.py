@@ -14,8 +14,9 @@ from fastapi import APIRouter, FastAPI, HTTPException, Request, Response
 from fastapi.responses import HTMLResponse, JSONResponse
 from pydantic import BaseModel, Field
 
+from dayleaf.chat.replies import CompanionReply, ReplyModeration
 from dayleaf.generation.pipeline import GeneratedLesson, LessonModeration, QuizAnswers
-from dev.canned_server import lesson_responders
+from dev.canned_server import chat_responders, lesson_responders
 from dev.canned_server.faults import Fault, FaultInjector, FaultKind
 from dev.canned_server.lesson_responders import Messages
 
@@ -27,6 +28,8 @@ RESPONDERS: dict[str, Callable[[Messages, FaultKind | None], str]] = {
     GeneratedLesson.__name__: lesson_responders.write_lesson,
     LessonModeration.__name__: lesson_responders.moderate_lesson,
     QuizAnswers.__name__: lesson_responders.answer_quiz,
+    CompanionReply.__name__: chat_responders.write_reply,
+    ReplyModeration.__name__: chat_responders.moderate_reply,
 }
 
 
