@@ -15,6 +15,28 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/lessons/${encodeURIComponent(String(queryArg))}`,
       }),
     }),
+    createExtraLesson: build.mutation<
+      CreateExtraLessonApiResponse,
+      CreateExtraLessonApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/lessons/extra`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    getChat: build.query<GetChatApiResponse, GetChatApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/lessons/${encodeURIComponent(String(queryArg))}/messages`,
+      }),
+    }),
+    askQuestion: build.mutation<AskQuestionApiResponse, AskQuestionApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/lessons/${encodeURIComponent(String(queryArg.lessonId))}/messages`,
+        method: "POST",
+        body: queryArg.chatQuestionRequest,
+      }),
+    }),
     createAttempt: build.mutation<
       CreateAttemptApiResponse,
       CreateAttemptApiArg
@@ -256,6 +278,18 @@ export type CreateDailyLessonApiArg = void;
 export type GetLessonApiResponse =
   /** status 200 Successful Response */ LessonResponse;
 export type GetLessonApiArg = string;
+export type CreateExtraLessonApiResponse =
+  /** status 200 Successful Response */ LessonResponse;
+export type CreateExtraLessonApiArg = ExtraLessonRequest;
+export type GetChatApiResponse =
+  /** status 200 Successful Response */ ChatResponse;
+export type GetChatApiArg = string;
+export type AskQuestionApiResponse =
+  /** status 200 Successful Response */ ChatReplyResponse;
+export type AskQuestionApiArg = {
+  lessonId: string;
+  chatQuestionRequest: ChatQuestionRequest;
+};
 export type CreateAttemptApiResponse =
   /** status 200 Successful Response */ AttemptResponse;
 export type CreateAttemptApiArg = AttemptRequest;
@@ -452,7 +486,10 @@ export type ErrorCode =
   | "premium_required"
   | "purchase_invalid"
   | "purchase_owned_by_other_account"
-  | "store_unavailable";
+  | "store_unavailable"
+  | "extra_lesson_limit_reached"
+  | "question_limit_reached"
+  | "companion_unavailable";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
@@ -490,6 +527,45 @@ export type LessonResponse = {
   audio_url: string | null;
   audio_status: AudioStatus;
   questions: QuestionResponse[];
+};
+export type ExtraLessonRequest = {
+  /** Becomes the lesson's id. Sending it again returns or retries that lesson. */
+  id?: string | null;
+  /** Any topic; null takes the next one of the user's rotation. */
+  topic_key?: TopicKey | null;
+};
+export type ChatRole = "user" | "companion";
+export type ChatMessageResponse = {
+  id: string;
+  lesson_id: string;
+  role: ChatRole;
+  text: string;
+  created_at: string;
+};
+export type ChatResponse = {
+  /** Oldest first. */
+  messages: ChatMessageResponse[];
+  remaining_question_count: number;
+  max_question_count: number;
+  /** In Unicode code points, after trimming. */
+  max_question_length: number;
+};
+export type QuestionCategory =
+  "lesson" | "off_topic" | "medical_advice" | "distress" | "unsafe";
+export type ChatReplyResponse = {
+  id: string;
+  lesson_id: string;
+  role: ChatRole;
+  text: string;
+  created_at: string;
+  /** Unless it is `lesson`, the question and this reply are not stored or counted. */
+  category: QuestionCategory;
+  remaining_question_count: number;
+};
+export type ChatQuestionRequest = {
+  /** Becomes the question's id. Sending it again returns the stored reply. */
+  id?: string;
+  text: string;
 };
 export type AttemptResponse = {
   id: string;
@@ -789,6 +865,9 @@ export const {
   useGetHomeQuery,
   useCreateDailyLessonMutation,
   useGetLessonQuery,
+  useCreateExtraLessonMutation,
+  useGetChatQuery,
+  useAskQuestionMutation,
   useCreateAttemptMutation,
   useGetLeagueQuery,
   useGetFriendRankingQuery,
