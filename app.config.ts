@@ -1,6 +1,14 @@
 import type { ExpoConfig } from "expo/config";
 
+import privacyManifest from "./constants/privacy-manifest.json";
+
 const APPLICATION_ID = "app.dayleaf";
+/** The server's pages that open in the app. Its association files list the same paths. */
+const APP_LINK_PATHS = ["/sign-in-link", "/invite"];
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Both platforms verify app links over HTTPS only.
+const appLinkHosts = apiUrl?.startsWith("https:") ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: "Dayleaf",
@@ -15,10 +23,22 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: appLinkHosts.flatMap((host) => [
+      `applinks:${host}`,
+      `webcredentials:${host}`,
+    ]),
+    usesAppleSignIn: true,
+    privacyManifests: privacyManifest,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: appLinkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
@@ -27,6 +47,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    "expo-apple-authentication",
     ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "he", "es", "de", "fr", "pt"] }],

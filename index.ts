@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { DeviceTimePicker } from "@/components/preferences/device-time-picker";
 import { createHttpClient } from "@/lib/http-client";
 import { registerApp } from "@/register-app";
 import { createDeviceBilling } from "@/services/billing/device-billing";
 import { createDeviceAudioCache } from "@/services/device-audio-cache";
 import { createDeviceConnectivity } from "@/services/device-connectivity";
+import { createDeviceIdentityProvider } from "@/services/device-identity-provider";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
 import { createDevicePush } from "@/services/device-push";
 import { deviceTokenStorage } from "@/services/device-token-storage";
@@ -22,8 +24,12 @@ registerApp({
   connectivity: createDeviceConnectivity(),
   eventStream: createEventStream(apiUrl, WebSocket),
   httpClient: createHttpClient(apiUrl),
+  identityProvider: createDeviceIdentityProvider(
+    process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+  ),
   layoutDirection: deviceLayoutDirection,
   push: createDevicePush(),
   storage: AsyncStorage,
+  TimePicker: DeviceTimePicker,
   tokenStorage: deviceTokenStorage,
 });

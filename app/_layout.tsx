@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { AccountTasks } from "@/components/app/account-tasks";
 import { DirectionRestart } from "@/components/app/direction-restart";
+import { PasswordPrompt } from "@/components/auth/password-prompt";
 import { NotificationTasks } from "@/components/notifications/notification-tasks";
 import { useAppSelector } from "@/hooks/redux";
 import { useTheme } from "@/hooks/use-theme";
@@ -49,6 +50,13 @@ export default function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: "transparent" },
             }}
           />
+          <Stack.Screen name="account/confirm-email" />
+          <Stack.Screen name="account/delete" />
+          <Stack.Screen name="account/topics" />
+        </Stack.Protected>
+        <Stack.Protected guard={user !== null && !hasTopics}>
+          <Stack.Screen name="onboarding/index" />
+          <Stack.Screen name="onboarding/profile" />
         </Stack.Protected>
         <Stack.Protected guard={user === null}>
           <Stack.Screen name="(auth)" />
@@ -56,6 +64,7 @@ export default function RootLayout(): ReactNode {
       </Stack>
       {hasTopics && <AccountTasks key={user.id} />}
       <NotificationTasks />
+      <PasswordPrompt />
       <DirectionRestart />
     </ThemeProvider>
   );

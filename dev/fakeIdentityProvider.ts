@@ -16,7 +16,8 @@ export class FakeIdentityProvider implements IdentityProvider {
   }
 
   async requestCredential(): Promise<IdentityCredential | null> {
-    if (this.outcome === "failure") throw new Error(`${this.name} sign-in failed on command`);
+    if (this.outcome === "failure")
+      throw new Error(`${this.name} sign-in failed on command`);
     if (this.outcome === "cancellation") return null;
     return {
       identityToken: this.email,

@@ -5,6 +5,7 @@ import { registerApp } from "@/register-app";
 import { createEventStream } from "@/services/event-stream";
 
 import { FakeBilling } from "./fakeBilling";
+import { FakeIdentityProvider } from "./fakeIdentityProvider";
 import { FakePush } from "./fakePush";
 import type { PlatformSetup } from "./platform-setup";
 
@@ -23,6 +24,9 @@ registerApp(
     billing,
     eventStream: createEventStream(services.apiUrl, WebSocket),
     httpClient: createHttpClient(services.apiUrl),
+    identityProvider: new FakeIdentityProvider(
+      Platform.OS === "ios" ? "apple" : "google",
+    ),
     push: new FakePush(),
     storage: AsyncStorage,
   },

@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { DeviceTimePicker } from "@/components/preferences/device-time-picker";
 import { createDeviceAudioCache } from "@/services/device-audio-cache";
 import { createDeviceConnectivity } from "@/services/device-connectivity";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
@@ -15,6 +16,7 @@ export function setUpPhone(): PlatformSetup {
       audioCache: createDeviceAudioCache(),
       connectivity: createDeviceConnectivity(),
       layoutDirection: deviceLayoutDirection,
+      TimePicker: DeviceTimePicker,
       tokenStorage: deviceTokenStorage,
     },
   };

@@ -7,7 +7,12 @@ export const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? "8000";
 export type PlatformSetup = {
   services: Pick<
     Services,
-    "apiUrl" | "audioCache" | "connectivity" | "layoutDirection" | "tokenStorage"
+    | "apiUrl"
+    | "audioCache"
+    | "connectivity"
+    | "layoutDirection"
+    | "TimePicker"
+    | "tokenStorage"
   >;
   Wrapper?: ComponentType<{ children: ReactNode }>;
 };

@@ -12,7 +12,9 @@ async function createNonce(): Promise<{ nonce: string; nonceDigest: string }> {
 }
 
 function isAppleCancellation(error: unknown): boolean {
-  return error instanceof Error && "code" in error && error.code === "ERR_REQUEST_CANCELED";
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_REQUEST_CANCELED"
+  );
 }
 
 async function requestAppleCredential(): Promise<IdentityCredential | null> {
@@ -29,7 +31,9 @@ async function requestAppleCredential(): Promise<IdentityCredential | null> {
   }
 }
 
-async function requestGoogleCredential(clientId: string): Promise<IdentityCredential | null> {
+async function requestGoogleCredential(
+  clientId: string,
+): Promise<IdentityCredential | null> {
   const { nonce, nonceDigest } = await createNonce();
   const identityToken = await requestGoogleIdentityToken(clientId, nonceDigest);
   return identityToken ? { identityToken, nonce, authorizationCode: null } : null;

@@ -4,9 +4,11 @@ import type { AudioCache } from "./audio-cache";
 import type { Billing } from "./billing/billing";
 import type { Connectivity } from "./connectivity";
 import type { EventStream } from "./event-stream";
+import type { IdentityProvider } from "./identity-provider";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
 import type { Push } from "./push";
+import type { TimePicker } from "./time-picker";
 import type { TokenStorage } from "./token-storage";
 
 /** Everything the app needs from the phone and the network. An entry point supplies it. */
@@ -18,8 +20,11 @@ export interface Services {
   connectivity: Connectivity;
   eventStream: EventStream;
   httpClient: AxiosInstance;
+  /** Null where the phone or the build has no platform sign-in. */
+  identityProvider: IdentityProvider | null;
   layoutDirection: LayoutDirection;
   push: Push;
   storage: KeyValueStorage;
+  TimePicker: TimePicker;
   tokenStorage: TokenStorage;
 }

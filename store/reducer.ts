@@ -9,6 +9,7 @@ import {
   QuizSchema,
   SessionSchema,
 } from "@/store/schemas";
+import { accountSlice } from "@/store/slices/account";
 import { attemptsSlice } from "@/store/slices/attempts";
 import { cacheSlice } from "@/store/slices/cache";
 import { deviceSlice } from "@/store/slices/device";
@@ -21,6 +22,7 @@ import { sessionSlice } from "@/store/slices/session";
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
+    account: accountSlice.reducer,
     attempts: attemptsSlice.reducer,
     cache: persistSlice(storage, cacheSlice, CacheSchema),
     device: deviceSlice.reducer,

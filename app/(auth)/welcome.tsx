@@ -15,6 +15,7 @@ export default function WelcomeScreen(): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
   const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
+  const wasAccountDeleted = useAppSelector((state) => state.account.wasDeleted);
   return (
     <Screen
       footer={
@@ -36,6 +37,9 @@ export default function WelcomeScreen(): ReactNode {
         <TextSizeButton />
       </View>
       {hasSessionExpired && <Notice message={translate("welcome.sessionExpired")} />}
+      {wasAccountDeleted && (
+        <Notice kind="success" message={translate("settings.deletion.done")} />
+      )}
       <WelcomeHero />
     </Screen>
   );

@@ -39,6 +39,8 @@ type SurfaceProps = {
   title: string;
   /** Shown before the title, such as the companion. */
   leading?: ReactNode;
+  /** False for content with drag gestures of its own, such as a picker wheel. */
+  isContentDraggable?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -47,6 +49,7 @@ type SurfaceProps = {
 export function SheetSurface({
   title,
   leading,
+  isContentDraggable = true,
   onClose,
   children,
 }: SurfaceProps): ReactNode {
@@ -57,6 +60,7 @@ export function SheetSurface({
       <GestureHandlerRootView style={{ flex: 1 }}>
         <BottomSheet
           enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
           onClose={onClose}
           topInset={insets.top + MIN_TOP_GAP}
           backdropComponent={SheetBackdrop}

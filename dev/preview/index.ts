@@ -10,6 +10,7 @@ import { API_PORT, type PlatformSetup } from "../platform-setup";
 import { previewAudioCache } from "./audio-cache";
 import { PreviewFrame } from "./preview-frame";
 import { PREVIEW_STORAGE_KEYS } from "./storage-keys";
+import { PreviewTimePicker } from "./time-picker";
 
 const tokenStorage: TokenStorage = {
   loadToken: async () => localStorage.getItem(PREVIEW_STORAGE_KEYS.token),
@@ -66,6 +67,7 @@ export function setUpPreview(): PlatformSetup {
       audioCache: previewAudioCache,
       connectivity,
       layoutDirection,
+      TimePicker: PreviewTimePicker,
       tokenStorage,
     },
     Wrapper: PreviewFrame,

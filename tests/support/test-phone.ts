@@ -1,4 +1,5 @@
 import { FakeBilling } from "@/dev/fakeBilling";
+import { FakeIdentityProvider } from "@/dev/fakeIdentityProvider";
 import { FakePush } from "@/dev/fakePush";
 import { createEventStream } from "@/services/event-stream";
 import { createStore, startStore } from "@/store";
@@ -26,6 +27,8 @@ export class TestPhone {
     apiUrl: API_URL,
     eventStream: createEventStream(API_URL, this.Socket),
     httpClient: this.api.httpClient,
+    identityProvider: new FakeIdentityProvider("apple"),
+    TimePicker: () => null,
     billing: new FakeBilling(),
     push: new FakePush(),
     storage: {

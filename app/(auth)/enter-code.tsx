@@ -1,0 +1,20 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { CodeForm } from "@/components/auth/code-form";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useAppSelector } from "@/hooks/redux";
+
+export default function EnterCodeScreen(): ReactNode {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  const purpose = useAppSelector((state) => state.account.codePurpose);
+  if (!email) {
+    return <Redirect href="/sign-up" />;
+  }
+  return (
+    <Screen header={<ScreenHeader />}>
+      <CodeForm email={email} purpose={purpose} shouldRequestOnMount={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+
+import { AuthErrorNotice } from "@/components/auth/auth-error-notice";
+import { AuthHeading } from "@/components/auth/auth-heading";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
+import { useAppDispatch } from "@/hooks/redux";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useFormErrors } from "@/hooks/use-form-errors";
+import { useTranslation } from "@/hooks/use-translation";
+import { CODE_LENGTH, extractCode } from "@/lib/account-inputs";
+import { isolateText } from "@/lib/bidi";
+import { requestCode, verifyCode } from "@/store/account-thunks";
+import type { CodePurpose } from "@/store/slices/account";
+
+const CODE_STYLE = {
+  fontFamily: FONT_FAMILIES.bold,
+  fontSize: TEXT_VARIANTS.display.fontSize,
+  letterSpacing: 8,
+  textAlign: "center",
+  writingDirection: "ltr",
+} as const;
+
+type Props = {
+  email: string;
+  purpose: CodePurpose;
+  /** False if the previous screen has already requested the mail. */
+  shouldRequestOnMount: boolean;
+  onVerified?: () => void;
+};
+
+export function CodeForm({
+  email,
+  purpose,
+  shouldRequestOnMount,
+  onVerified,
+}: Props): ReactNode {
+  const { translate } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [code, setCode] = useState("");
+  const [wasResent, setWasResent] = useState(false);
+
+  const verification = useAsyncAction(async (completeCode: string) => {
+    setWasResent(false);
+    await dispatch(verifyCode(email, completeCode));
+    onVerified?.();
+  });
+  const request = useAsyncAction(async (isResend: boolean) => {
+    setWasResent(false);
+    await dispatch(requestCode(email, purpose));
+    if (isResend) {
+      setCode("");
+      verification.clearError();
+      setWasResent(true);
+    }
+  });
+  const { fieldMessages, formError } = useFormErrors(verification.error, {
+    code: ["wrong_code", "code_expired", "too_many_wrong_codes"],
+  });
+
+  const requestFirstMail = useEffectEvent(() => void request.runAction(false));
+  useEffect(() => {
+    if (shouldRequestOnMount) {
+      requestFirstMail();
+    }
+  }, [shouldRequestOnMount]);
+
+  function changeCode(text: string): void {
+    const newCode = extractCode(text);
+    if (newCode !== code) {
+      setCode(newCode);
+      verification.clearError();
+      if (newCode.length === CODE_LENGTH) {
+        void verification.runAction(newCode);
+      }
+    }
+  }
+
+  return (
+    <>
+      <AuthHeading
+        title={translate("auth.codeTitle")}
+        message={translate("auth.codeMessage", { email: isolateText(email) })}
+      />
+      <TextField
+        label={translate("auth.code")}
+        value={code}
+        errorMessage={fieldMessages.code}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={CODE_STYLE}
+        onChangeText={changeCode}
+      />
+      <AuthErrorNotice error={formError} />
+      <Button
+        label={translate("common.continue")}
+        isDisabled={code.length < CODE_LENGTH}
+        isLoading={verification.isRunning}
+        onPress={() => verification.runAction(code)}
+      />
+      {wasResent && <Notice kind="success" message={translate("auth.codeResent")} />}
+      <AuthErrorNotice error={request.error} />
+      <Text color="muted-foreground" isCentered className="pt-2">
+        {translate("auth.codeHelp")}
+      </Text>
+      <Button
+        label={translate("auth.resendCode")}
+        variant="link"
+        isLoading={request.isRunning}
+        onPress={() => request.runAction(true)}
+      />
+    </>
+  );
+}

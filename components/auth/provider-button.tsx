@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+
+import { AuthErrorNotice } from "@/components/auth/auth-error-notice";
+import { Button } from "@/components/ui/button";
+import { useAppDispatch } from "@/hooks/redux";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useTranslation } from "@/hooks/use-translation";
+import type { IdentityProvider } from "@/services/identity-provider";
+import { signInWithProvider } from "@/store/account-thunks";
+
+export function ProviderButton({ provider }: { provider: IdentityProvider }): ReactNode {
+  const { translate } = useTranslation();
+  const dispatch = useAppDispatch();
+  const signIn = useAsyncAction(() => dispatch(signInWithProvider(provider)));
+  return (
+    <>
+      <Button
+        label={translate(`auth.continueWith.${provider.name}`)}
+        variant="secondary"
+        icon={`logo-${provider.name}`}
+        isLoading={signIn.isRunning}
+        onPress={signIn.runAction}
+      />
+      <AuthErrorNotice error={signIn.error} />
+    </>
+  );
+}

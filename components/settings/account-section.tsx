@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { SignOutSheet } from "@/components/settings/sign-out-sheet";
+import { Row, RowGroup } from "@/components/ui/row";
+import { SectionTitle } from "@/components/ui/screen-header";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useTranslation } from "@/hooks/use-translation";
+
+export function AccountSection(): ReactNode {
+  const { translate } = useTranslation();
+  const router = useRouter();
+  const user = useCurrentUser();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <>
+      <SectionTitle title={translate("settings.account")} />
+      <RowGroup>
+        <Row
+          icon="key"
+          label={translate(
+            user.has_password ? "settings.changePassword" : "settings.addPassword",
+          )}
+          detail={translate("settings.passwordDetail")}
+          onPress={() => router.push("/account/confirm-email?purpose=new_password")}
+        />
+        <Row
+          icon="log-out"
+          label={translate("settings.signOut")}
+          onPress={() => setIsSigningOut(true)}
+        />
+        <Row
+          icon="trash"
+          label={translate("settings.deleteAccount")}
+          isDestructive
+          onPress={() => router.push("/account/delete")}
+        />
+      </RowGroup>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { sessionEnded } from "@/store/session-actions";
+import { sessionStarted } from "@/store/slices/session";
+
+export type CodePurpose = "sign_in" | "new_password";
+
+type AccountState = {
+  /** Why the last mail was requested. Its link or its code may be what completes that. */
+  codePurpose: CodePurpose;
+  passwordPromptReason: "requested" | "credentials_removed" | null;
+  wasDeleted: boolean;
+};
+
+const initialState: AccountState = {
+  codePurpose: "sign_in",
+  passwordPromptReason: null,
+  wasDeleted: false,
+};
+
+export const accountSlice = createSlice({
+  name: "account",
+  initialState,
+  reducers: {
+    codeRequested(state, { payload }: PayloadAction<CodePurpose>) {
+      state.codePurpose = payload;
+    },
+    emailProven(state, { payload }: PayloadAction<{ wereCredentialsRemoved: boolean }>) {
+      if (payload.wereCredentialsRemoved) {
+        state.passwordPromptReason = "credentials_removed";
+      } else if (state.codePurpose === "new_password") {
+        state.passwordPromptReason = "requested";
+      }
+      state.codePurpose = "sign_in";
+    },
+    passwordPromptClosed(state) {
+      state.passwordPromptReason = null;
+    },
+    accountDeleted(state) {
+      state.wasDeleted = true;
+    },
+  },
+  extraReducers(builder) {
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(sessionStarted, (state) => {
+        state.wasDeleted = false;
+      });
+  },
+});
+
+export const { accountDeleted, codeRequested, emailProven, passwordPromptClosed } =
+  accountSlice.actions;
