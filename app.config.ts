@@ -57,6 +57,41 @@ const config: ExpoConfig = {
       { icon: "./assets/images/notification-icon.png", color: "#087A43" },
     ],
     [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: "StreakWidget",
+            displayName: "Dayleaf",
+            // The plugin cannot localize the picker's text, so it has only the app's name.
+            description: "",
+            supportedFamilies: ["systemSmall"],
+            contentMarginsDisabled: true,
+          },
+        ],
+      },
+    ],
+    [
+      "react-native-android-widget",
+      {
+        widgets: [
+          {
+            name: "StreakWidget",
+            label: "Dayleaf",
+            minWidth: "110dp",
+            minHeight: "110dp",
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            previewImage: "./assets/images/splash-icon.png",
+            updatePeriodMillis: 3 * 60 * 60 * 1000,
+          },
+        ],
+      },
+    ],
+    "./widgets/with-midnight-update",
+    [
       "expo-splash-screen",
       {
         image: "./assets/images/splash-icon.png",

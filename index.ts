@@ -11,6 +11,7 @@ import { deviceLayoutDirection } from "@/services/device-layout-direction";
 import { createDevicePush } from "@/services/device-push";
 import { deviceTokenStorage } from "@/services/device-token-storage";
 import { createEventStream } from "@/services/event-stream";
+import { createDeviceHomeWidget } from "@/widgets/device-home-widget";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, "");
 if (!apiUrl) {
@@ -23,6 +24,7 @@ registerApp({
   billing: createDeviceBilling(),
   connectivity: createDeviceConnectivity(),
   eventStream: createEventStream(apiUrl, WebSocket),
+  homeWidget: createDeviceHomeWidget(AsyncStorage),
   httpClient: createHttpClient(apiUrl),
   identityProvider: createDeviceIdentityProvider(
     process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,

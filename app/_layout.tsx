@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { AccountTasks } from "@/components/app/account-tasks";
 import { DirectionRestart } from "@/components/app/direction-restart";
+import { WidgetSync } from "@/components/app/widget-sync";
 import { PasswordPrompt } from "@/components/auth/password-prompt";
 import { NotificationTasks } from "@/components/notifications/notification-tasks";
 import { useAppSelector } from "@/hooks/redux";
@@ -65,6 +66,7 @@ export default function RootLayout(): ReactNode {
       {hasTopics && <AccountTasks key={user.id} />}
       <NotificationTasks />
       <PasswordPrompt />
+      <WidgetSync />
       <DirectionRestart />
     </ThemeProvider>
   );

@@ -6,6 +6,7 @@ import { createEventStream } from "@/services/event-stream";
 
 import { FakeBilling } from "./fakeBilling";
 import { FakeIdentityProvider } from "./fakeIdentityProvider";
+import { FakeHomeWidget } from "./fakeHomeWidget";
 import { FakePush } from "./fakePush";
 import type { PlatformSetup } from "./platform-setup";
 
@@ -23,6 +24,7 @@ registerApp(
     ...services,
     billing,
     eventStream: createEventStream(services.apiUrl, WebSocket),
+    homeWidget: new FakeHomeWidget(),
     httpClient: createHttpClient(services.apiUrl),
     identityProvider: new FakeIdentityProvider(
       Platform.OS === "ios" ? "apple" : "google",

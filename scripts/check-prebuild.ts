@@ -85,7 +85,37 @@ function checkStoreBilling(projectDirectory: string): void {
   );
 }
 
-const CHECKS = [checkStoreBilling];
+function checkIosWidget(projectDirectory: string): void {
+  assertAutolinked(projectDirectory, "apple", "WidgetsModule");
+  assertFileMatches(
+    projectDirectory,
+    "ios/ExpoWidgetsTarget/StreakWidget.swift",
+    /systemSmall/,
+  );
+  for (const target of ["Dayleaf", "ExpoWidgetsTarget"]) {
+    assertFileMatches(
+      projectDirectory,
+      `ios/${target}/${target}.entitlements`,
+      /group\.app\.dayleaf/,
+    );
+  }
+}
+
+function checkAndroidWidget(projectDirectory: string): void {
+  const sourceDirectory = path.join(projectDirectory, "android/app/src/main");
+  assertFileMatches(
+    sourceDirectory,
+    "AndroidManifest.xml",
+    /receiver android:name="\.widget\.StreakWidget"/,
+  );
+  assertFileMatches(
+    sourceDirectory,
+    "java/app/dayleaf/widget/StreakWidget.java",
+    /AlarmManager/,
+  );
+}
+
+const CHECKS = [checkAndroidWidget, checkIosWidget, checkStoreBilling];
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), "dayleaf-prebuild-"));
 try {

@@ -5,6 +5,7 @@ import type { Billing } from "./billing/billing";
 import type { Connectivity } from "./connectivity";
 import type { EventStream } from "./event-stream";
 import type { IdentityProvider } from "./identity-provider";
+import type { HomeWidget } from "./home-widget";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
 import type { Push } from "./push";
@@ -19,6 +20,7 @@ export interface Services {
   billing: Billing;
   connectivity: Connectivity;
   eventStream: EventStream;
+  homeWidget: HomeWidget;
   httpClient: AxiosInstance;
   /** Null where the phone or the build has no platform sign-in. */
   identityProvider: IdentityProvider | null;

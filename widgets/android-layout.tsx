@@ -30,7 +30,9 @@ function renderLayout(state: WidgetState, colorScheme: ColorScheme): ReactElemen
         justifyContent: "center",
         padding: 10,
         borderRadius: RADII.hero,
-        backgroundColor: state.isTodayDone ? colors["primary-tint"] : colors["streak-tint"],
+        backgroundColor: state.isTodayDone
+          ? colors["primary-tint"]
+          : colors["streak-tint"],
       }}
     >
       <FlexWidget style={{ flexDirection: "row", alignItems: "center", flexGap: 4 }}>
@@ -42,7 +44,11 @@ function renderLayout(state: WidgetState, colorScheme: ColorScheme): ReactElemen
         )}
         <TextWidget
           text={state.headline}
-          style={{ fontSize: isSignedIn ? 38 : 22, fontWeight: "bold", color: colors.foreground }}
+          style={{
+            fontSize: isSignedIn ? 38 : 22,
+            fontWeight: "bold",
+            color: colors.foreground,
+          }}
         />
       </FlexWidget>
       <TextWidget

@@ -39,12 +39,18 @@ export function createDeviceHomeWidget(storage: KeyValueStorage): HomeWidget {
     const stored = v.safeParse(JsonTimelineSchema, await storage.getItem(TIMELINE_KEY));
     const timeline = stored.success ? stored.output : [];
     const entry = timeline.filter(({ date }) => date <= today).pop() ?? timeline[0];
-    const deviceLanguage = resolveLanguage(getLocales().map((locale) => locale.languageTag));
-    return renderAndroidWidget(entry?.state ?? getWidgetState(null, today, deviceLanguage));
+    const deviceLanguage = resolveLanguage(
+      getLocales().map((locale) => locale.languageTag),
+    );
+    return renderAndroidWidget(
+      entry?.state ?? getWidgetState(null, today, deviceLanguage),
+    );
   }
 
   // Android runs this with no UI: when the widget is added, at midnight, and periodically.
-  registerWidgetTaskHandler(async ({ renderWidget }) => renderWidget(await renderToday()));
+  registerWidgetTaskHandler(async ({ renderWidget }) =>
+    renderWidget(await renderToday()),
+  );
 
   return {
     async setTimeline(timeline) {

@@ -72,7 +72,10 @@ export function renderIosWidget(
             color={statusColor}
           />
           <Text
-            modifiers={[font({ size: 15, weight: "semibold" }), foregroundStyle(statusColor)]}
+            modifiers={[
+              font({ size: 15, weight: "semibold" }),
+              foregroundStyle(statusColor),
+            ]}
           >
             {state.status}
           </Text>

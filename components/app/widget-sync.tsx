@@ -11,7 +11,10 @@ import { selectHomeView } from "@/store/home-selectors";
 export function WidgetSync(): null {
   const { homeWidget } = useServices();
   const { language } = useTranslation();
-  const streak = useAppSelector((state) => selectHomeView(state)?.streak ?? null, shallowEqual);
+  const streak = useAppSelector(
+    (state) => selectHomeView(state)?.streak ?? null,
+    shallowEqual,
+  );
   const date = useAppSelector((state) => state.device.date);
   const timeZone = useAppSelector((state) => state.device.timeZone);
 

@@ -1,5 +1,6 @@
 import { FakeBilling } from "@/dev/fakeBilling";
 import { FakeIdentityProvider } from "@/dev/fakeIdentityProvider";
+import { FakeHomeWidget } from "@/dev/fakeHomeWidget";
 import { FakePush } from "@/dev/fakePush";
 import { createEventStream } from "@/services/event-stream";
 import { createStore, startStore } from "@/store";
@@ -26,6 +27,7 @@ export class TestPhone {
   readonly services = {
     apiUrl: API_URL,
     eventStream: createEventStream(API_URL, this.Socket),
+    homeWidget: new FakeHomeWidget(),
     httpClient: this.api.httpClient,
     identityProvider: new FakeIdentityProvider("apple"),
     TimePicker: () => null,

@@ -17,7 +17,9 @@ jest.mock("react-native-android-widget/src/AndroidWidget", () => ({
 
 /** Returns the widget, and a function that runs its background task and returns the trees. */
 function installWidget() {
-  const registerTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
+  const registerTask = jest
+    .spyOn(AppRegistry, "registerHeadlessTask")
+    .mockImplementation();
   const widget = createDeviceHomeWidget(new TestPhone().services.storage);
   async function drawWidget() {
     await registerTask.mock.lastCall[1]()({ widgetAction: "WIDGET_UPDATE" });
@@ -52,7 +54,9 @@ test.each([
 test("the dark tree has the dark background", async () => {
   const drawWidget = await installWidgetWithStreak();
 
-  expect((await drawWidget()).dark.props.backgroundColor).toBe(COLORS.dark["primary-tint"]);
+  expect((await drawWidget()).dark.props.backgroundColor).toBe(
+    COLORS.dark["primary-tint"],
+  );
 });
 
 test("a tap opens Home", async () => {
@@ -67,5 +71,8 @@ test("a tap opens Home", async () => {
 test("a widget added before the first launch asks to sign in", async () => {
   const { drawWidget } = installWidget();
 
-  expect(getTexts((await drawWidget()).light)).toEqual(["Dayleaf", "Sign in to see your streak"]);
+  expect(getTexts((await drawWidget()).light)).toEqual([
+    "Dayleaf",
+    "Sign in to see your streak",
+  ]);
 });

@@ -11,7 +11,9 @@ jest.mock("expo-widgets", () => ({
 
 async function publishTimeline() {
   const streak = buildStreak({ current: 4, last_completed_date: "2027-03-10" });
-  await createDeviceHomeWidget().setTimeline(buildWidgetTimeline(streak, "2027-03-10", "en"));
+  await createDeviceHomeWidget().setTimeline(
+    buildWidgetTimeline(streak, "2027-03-10", "en"),
+  );
   return mockWidget.updateTimeline.mock.lastCall[0];
 }
 
@@ -20,7 +22,9 @@ function evaluateLayout(props, colorScheme) {
   const createNode = (type, nodeProps) => ({ type, ...nodeProps });
   const scope = {
     ...jest.requireActual("@expo/ui/swift-ui/modifiers"),
-    ...Object.fromEntries(["HStack", "Image", "Text", "VStack"].map((name) => [name, name])),
+    ...Object.fromEntries(
+      ["HStack", "Image", "Text", "VStack"].map((name) => [name, name]),
+    ),
     _jsx: createNode,
     _jsxs: createNode,
     _jsxDEV: createNode,
@@ -31,7 +35,9 @@ function evaluateLayout(props, colorScheme) {
 }
 
 function getTexts(node) {
-  return typeof node === "string" ? [node] : [node?.children ?? []].flat().flatMap(getTexts);
+  return typeof node === "string"
+    ? [node]
+    : [node?.children ?? []].flat().flatMap(getTexts);
 }
 
 test("each timeline entry starts at a local midnight", async () => {

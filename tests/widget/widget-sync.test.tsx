@@ -23,7 +23,10 @@ test("acceptance 8: today's quiz, offline too, takes the widget's streak from 3 
 
   await act(() => finishQuiz(store, buildLesson()));
 
-  expect(homeWidget.timeline[0].state).toMatchObject({ headline: "4", isTodayDone: true });
+  expect(homeWidget.timeline[0].state).toMatchObject({
+    headline: "4",
+    isTodayDone: true,
+  });
 });
 
 test("signing out clears the widget", async () => {
