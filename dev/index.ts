@@ -4,6 +4,7 @@ import { createHttpClient } from "@/lib/http-client";
 import { registerApp } from "@/register-app";
 import { createEventStream } from "@/services/event-stream";
 
+import { addFakeStorePanel } from "./fake-store-panel";
 import { FakeBilling } from "./fakeBilling";
 import { FakeIdentityProvider } from "./fakeIdentityProvider";
 import { FakeHomeWidget } from "./fakeHomeWidget";
@@ -32,5 +33,5 @@ registerApp(
     push: new FakePush(),
     storage: AsyncStorage,
   },
-  Wrapper,
+  addFakeStorePanel(billing, Wrapper),
 );

@@ -1,0 +1,87 @@
+import { setFakeStoreMode } from "../support/fake-store";
+import type { Scenarios } from "../support/scenarios";
+
+const FAILURES = [
+  ["cancel", "cancelled"],
+  ["fail", "refused"],
+  ["pending", "pending"],
+] as const;
+
+async function openSheet(app, account) {
+  await app.launch(account, "/premium");
+  await app.page.addStyleTag({
+    content: "[data-testid=fake-store-panel] { opacity: 0 }",
+  });
+}
+
+async function openSheetWithStatus({ api, app }, overrides) {
+  const account = await api.createAccount();
+  const status = await api.sendRequest("GET /v1/premium", account);
+  await app.stubResponse("/v1/premium", { ...status, ...overrides });
+  await openSheet(app, account);
+}
+
+export const scenarios: Scenarios = {
+  async purchase({ api, app, capture }) {
+    await openSheet(app, await api.createAccount());
+    await app.getButton("premium.purchase").waitFor();
+    await capture("premium-plans");
+
+    await setFakeStoreMode(app, "unreachable");
+    await app.getButton("premium.purchase").click();
+    await app.getText("premium.outcomes.unreachable").waitFor();
+    await capture("premium-store-unreachable");
+
+    await setFakeStoreMode(app, "succeed");
+    await app.stubResponse("/v1/purchases", { code: "store_unavailable" }, 503);
+    await app.getButton("common.tryAgain").click();
+    await app.getText("premium.outcomes.unconfirmed").waitFor();
+    await capture("premium-unconfirmed");
+
+    await app.page.unrouteAll();
+    await app.getButton("common.tryAgain").click();
+    await app.getText("premium.subscription.title").waitFor();
+    await capture("premium-subscribed");
+  },
+
+  async failures({ api, app, capture }) {
+    await openSheet(app, await api.createAccount());
+    for (const [mode, outcome] of FAILURES) {
+      await setFakeStoreMode(app, mode);
+      await app.getButton("premium.purchase").click();
+      await app.getText(`premium.outcomes.${outcome}`).waitFor();
+      await capture(`premium-${outcome}`);
+    }
+  },
+
+  async unavailable({ api, app, capture }) {
+    await openSheetWithStatus({ api, app }, { purchasable_stores: [] });
+    await app.getText("premium.unavailable").waitFor();
+    await capture("premium-unavailable");
+  },
+
+  async "payment failed in the other store"({ api, app, capture }) {
+    const subscription = {
+      product_id: "dayleaf_premium_monthly",
+      source: "android",
+      expires_at: "2027-03-24T12:00:00Z",
+      renewal_status: "payment_failed",
+    };
+    await openSheetWithStatus({ api, app }, { subscription });
+    await app.getText("premium.subscription.otherStore").waitFor();
+    await capture("premium-payment-failed");
+  },
+
+  async "no status"({ api, app, capture }) {
+    const account = await api.createAccount();
+    await app.stallResponse("/v1/premium");
+    await openSheet(app, account);
+    await app.getText("premium.title").waitFor();
+    await capture("premium-loading");
+
+    await app.stubResponse("/v1/premium", "Bad Gateway", 502);
+    await openSheet(app, account);
+    await app.getText("common.offlineTitle").waitFor();
+    await capture("premium-offline");
+  },
+};
