@@ -14,7 +14,7 @@ export function LegalLinks(): ReactNode {
   const { openLink, failureMessage } = useLinkOpener();
   return (
     <>
-      <View className="-mt-3.5 flex-row flex-wrap justify-center">
+      <View className="-mt-2.5 flex-row flex-wrap justify-center">
         {(["terms", "privacy"] as const).map((page) => (
           <Touchable
             key={page}

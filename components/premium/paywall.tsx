@@ -28,7 +28,7 @@ export function Paywall({ status }: { status: PremiumStatusResponse }): ReactNod
           <OutcomeNotice outcome={flow.outcome} />
         </>
       )}
-      <View className="flex-row flex-wrap justify-center">
+      <View className="-mx-4 flex-row flex-wrap justify-center">
         <Button
           variant="link"
           label={translate("premium.restore")}

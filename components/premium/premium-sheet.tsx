@@ -42,8 +42,8 @@ function PremiumContent({ onClose }: Props): ReactNode {
       <Text variant="caption" color="muted-foreground" isCentered>
         {translate("premium.subscription.keepLessons")}
       </Text>
-      <Button label={translate("common.done")} onPress={onClose} />
       <ManageSubscriptionLink />
+      <Button label={translate("common.done")} onPress={onClose} />
     </>
   );
 }
