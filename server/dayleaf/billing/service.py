@@ -41,9 +41,11 @@ async def load_premium_status(
             select_is_premium(user_id, current_time).correlate(None),
         )
     )
+    # Premium is not sold while the companion has no language model to answer with.
+    stores = list(context.services.subscription_stores) if context.services.can_generate else []
     return PremiumStatusResponse(
         subscription=SubscriptionResponse.model_validate(entitlement) if entitlement else None,
-        purchasable_stores=list(context.services.subscription_stores),
+        purchasable_stores=stores,
         max_extra_lessons_per_day=MAX_EXTRA_LESSONS_PER_DAY,
         max_questions_per_lesson=MAX_QUESTIONS_PER_LESSON,
     )

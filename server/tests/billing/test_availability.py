@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 from cryptography.hazmat.primitives.serialization import Encoding
 from pydantic import ValidationError
@@ -14,8 +16,16 @@ async def get_purchasable_stores(client, account):
     return (await client.get("/v1/premium", headers=account.headers)).json()["purchasable_stores"]
 
 
-async def test_only_configured_stores_are_purchasable(client, account):
+async def test_only_configured_stores_are_purchasable(client, account, context):
+    context.services = replace(context.services, language_model=object())
+
     assert await get_purchasable_stores(client, account) == ["ios"]
+
+
+async def test_nothing_is_purchasable_without_a_language_model(client, account, context):
+    context.services = replace(context.services, language_model=None)
+
+    assert await get_purchasable_stores(client, account) == []
 
 
 def test_no_store_is_configured_by_default():

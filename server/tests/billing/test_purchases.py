@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import delete
 
+from dayleaf.lessons.models import LessonKind
 from dayleaf.users.models import User
 from tests.mocks.app_store import AppStoreSigner
 from tests.mocks.play_store import build_subscription
@@ -34,6 +35,18 @@ async def test_home_shows_premium_until_the_period_ends(
     after_period = await client.get("/v1/home", headers=account.headers)
 
     assert (during_period.json()["is_premium"], after_period.json()["is_premium"]) == (True, False)
+
+
+async def test_extra_lesson_stays_readable_after_premium_ends(
+    account, signer, now, clock, client, create_lesson, submit_purchase
+):
+    await submit_purchase(account, "ios", signer.sign_transaction(now))
+    lesson = await create_lesson(account, kind=LessonKind.EXTRA)
+    clock.advance(MONTH)
+
+    response = await client.get(f"/v1/lessons/{lesson.id}", headers=account.headers)
+
+    assert response.json()["body"] == lesson.body
 
 
 async def test_play_purchase_is_granted_and_acknowledged_once(account, play, now, submit_purchase):
