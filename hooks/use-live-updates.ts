@@ -9,7 +9,8 @@ import { selectIsActive } from "@/store/slices/device";
 type Tags = Parameters<typeof baseApi.util.invalidateTags>[0];
 
 const TAGS_BY_EVENT_TYPE: Record<LiveEvent["type"], Tags> = {
-  lesson_ready: ["Home", "Lesson"],
+  lesson_ready: ["Home", "Lesson", "Library"],
+  lesson_withdrawn: ["Home", "Library", "Progress", "Review"],
   audio_ready: ["Home", "Lesson"],
   league_changed: ["Home", "League"],
   friend_request_received: ["Friends"],

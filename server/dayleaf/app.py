@@ -14,6 +14,7 @@ from dayleaf.error_handlers import add_error_handlers
 from dayleaf.errors import ErrorResponse
 from dayleaf.events.listener import run_event_listener
 from dayleaf.events.router import router as events_router
+from dayleaf.export.router import router as export_router
 from dayleaf.extra_lessons.router import router as extra_lessons_router
 from dayleaf.friends.pages import router as invitation_router
 from dayleaf.friends.router import router as friends_router
@@ -21,11 +22,13 @@ from dayleaf.health import router as health_router
 from dayleaf.home.router import router as home_router
 from dayleaf.leagues.router import router as leagues_router
 from dayleaf.lessons.router import router as lessons_router
+from dayleaf.library.router import router as library_router
 from dayleaf.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dayleaf.narration.router import router as audio_router
 from dayleaf.notifications.router import router as notifications_router
 from dayleaf.progress.router import router as progress_router
 from dayleaf.reports.router import router as reports_router
+from dayleaf.review.router import router as review_router
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dayleaf.users.router import router as users_router
@@ -42,6 +45,9 @@ ROUTERS = [
     attempts_router,
     leagues_router,
     progress_router,
+    library_router,
+    review_router,
+    export_router,
     users_router,
     auth_router,
     billing_router,

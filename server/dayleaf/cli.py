@@ -6,8 +6,10 @@ from collections.abc import Sequence
 
 from dayleaf.generation.evaluate_command import EVALUATE_MODEL_COMMAND
 from dayleaf.job_command import RUN_JOB_COMMAND
+from dayleaf.reports.command import MODERATE_COMMAND
 
 COMMANDS = [
+    MODERATE_COMMAND,
     RUN_JOB_COMMAND,
     EVALUATE_MODEL_COMMAND,
 ]

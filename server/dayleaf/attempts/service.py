@@ -18,6 +18,7 @@ from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.leagues.membership import record_league_points
 from dayleaf.lessons.models import Lesson, LessonStatus, QuizQuestion
 from dayleaf.lessons.queries import CAN_EARN_POINTS
+from dayleaf.review.scheduling import schedule_first_reviews
 from dayleaf.users.locking import lock_user
 from dayleaf.users.models import User
 
@@ -135,3 +136,4 @@ async def store_attempt(database: AsyncSession, attempt: Attempt) -> None:
                 "score": attempt.correct_count,
             },
         )
+        await schedule_first_reviews(database, attempt)

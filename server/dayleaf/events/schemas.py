@@ -13,6 +13,10 @@ class LessonReadyEvent(ResponseModel):
     lesson_id: UUID
 
 
+class LessonWithdrawnEvent(ResponseModel):
+    type: Literal["lesson_withdrawn"] = "lesson_withdrawn"
+
+
 class AudioReadyEvent(ResponseModel):
     type: Literal["audio_ready"] = "audio_ready"
 
@@ -42,6 +46,7 @@ class SessionRevokedEvent(ResponseModel):
 
 ServerEvent = Annotated[
     LessonReadyEvent
+    | LessonWithdrawnEvent
     | AudioReadyEvent
     | LeagueChangedEvent
     | FriendRequestReceivedEvent

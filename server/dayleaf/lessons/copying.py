@@ -6,6 +6,7 @@ from uuid import UUID
 
 from dayleaf.generation.draft import QuestionDraft, shuffle_options
 from dayleaf.lessons.models import LessonContent, LessonStatus
+from dayleaf.lessons.search_text import normalize_search_text
 
 READING_WORDS_PER_MINUTE = 150
 
@@ -21,6 +22,7 @@ def build_lesson_values(content: LessonContent) -> dict[str, Any]:
         "subtopic": content.subtopic,
         "title": content.title,
         "body": content.body,
+        "search_text": normalize_search_text(f"{content.title} {content.subtopic}"),
         "reading_minutes": math.ceil(len(content.body.split()) / READING_WORDS_PER_MINUTE),
         "question_count": len(content.questions),
     }

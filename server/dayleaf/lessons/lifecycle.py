@@ -110,12 +110,12 @@ async def assign_contents(
 async def lock_contents(
     database: AsyncSession, content_ids: set[UUID]
 ) -> dict[UUID, LessonContent]:
-    """Load the contents and keep an account deletion from removing them before the commit."""
+    """Load the contents and keep them from being deleted or withdrawn before the commit."""
     if not content_ids:
         return {}
     contents = await database.scalars(
         select(LessonContent)
-        .where(LessonContent.id.in_(content_ids))
+        .where(LessonContent.id.in_(content_ids), LessonContent.withdrawn_at.is_(None))
         .with_for_update(read=True, key_share=True)
     )
     return {content.id: content for content in contents}

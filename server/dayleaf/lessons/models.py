@@ -11,6 +11,9 @@ from dayleaf.database import Base, UserId, UuidPrimaryKey
 from dayleaf.languages import Language
 from dayleaf.topics import TopicKey
 
+# The lessons of a user's library. Literal SQL, so that a prepared statement matches the index.
+IS_LISTED = text("status = 'ready' AND (superseded_at IS NULL OR completed_at IS NOT NULL)")
+
 
 class ContentSource(StrEnum):
     STOCK = "stock"
@@ -83,6 +86,14 @@ class Lesson(Base):
             "status_expires_at",
             postgresql_where=text("status_expires_at IS NOT NULL AND superseded_at IS NULL"),
         ),
+        Index(
+            "ix_lessons_library",
+            "user_id",
+            "created_at",
+            "id",
+            postgresql_include=["topic_key", "search_text"],
+            postgresql_where=IS_LISTED,
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -102,11 +113,15 @@ class Lesson(Base):
     subtopic: Mapped[str] = mapped_column(default="")
     title: Mapped[str] = mapped_column(default="")
     body: Mapped[str] = mapped_column(default="")
+    # `title` and `subtopic` after `normalize_search_text`.
+    search_text: Mapped[str] = mapped_column(server_default="")
     reading_minutes: Mapped[int] = mapped_column(default=0)
     question_count: Mapped[int] = mapped_column(default=0)
     is_off_topic: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     superseded_at: Mapped[datetime | None]
+    # Copied from the content, which can be deleted later.
+    withdrawn_at: Mapped[datetime | None]
     # Copied from the first attempt.
     completed_at: Mapped[datetime | None]
     correct_count: Mapped[int | None]

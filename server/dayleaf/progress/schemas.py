@@ -22,6 +22,7 @@ class TopicProgress(ResponseModel):
 class ProgressResponse(ResponseModel):
     best_streak: int
     lesson_count: int
+    retained_fact_count: int = Field(description="Questions whose latest review was correct.")
     weeks: list[WeekProgress] = Field(description="The last eight weeks, oldest first.")
     topics: list[TopicProgress] = Field(description="Explored topics, most lessons first.")
 

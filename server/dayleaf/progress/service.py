@@ -13,6 +13,7 @@ from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.clock import get_local_date, get_monday
 from dayleaf.lessons.models import Lesson
 from dayleaf.progress.schemas import ExploredSubtopic, ProgressResponse, TopicProgress, WeekProgress
+from dayleaf.review.queries import RETAINED_FACT_COUNT
 from dayleaf.topics import TopicKey
 from dayleaf.users.models import User
 
@@ -34,7 +35,8 @@ SELECT_TOPICS = (
     .order_by(TOPIC_LESSON_COUNT.desc(), SUBTOPIC_COUNTS.c.topic_key)
 )
 
-SELECT_STREAK_AND_DATES = select(
+SELECT_TOTALS = select(
+    RETAINED_FACT_COUNT,
     select(Streak.best).where(Streak.user_id == USER_ID).scalar_subquery(),
     select(func.array_agg(Attempt.local_date))
     .where(
@@ -69,14 +71,15 @@ async def load_progress(
     monday = get_monday(get_local_date(current_time, user.timezone))
     week_starts = [monday - timedelta(weeks=age) for age in reversed(range(WEEK_COUNT))]
     result = await database.execute(
-        SELECT_STREAK_AND_DATES, {"user_id": user.id, "first_date": week_starts[0]}
+        SELECT_TOTALS, {"user_id": user.id, "first_date": week_starts[0]}
     )
-    best_streak, completed_dates = result.one()
+    retained_fact_count, best_streak, completed_dates = result.one()
     topic_rows = await database.execute(SELECT_TOPICS, {"user_id": user.id})
     topics = [TopicProgress.model_validate(row) for row in topic_rows]
     return ProgressResponse(
         best_streak=best_streak or 0,
         lesson_count=sum(topic.lesson_count for topic in topics),
+        retained_fact_count=retained_fact_count,
         weeks=count_by_week(completed_dates or [], week_starts),
         topics=topics,
     )

@@ -1,42 +1,67 @@
+"""Stores reports, and withdraws a generated content that enough of its readers have reported."""
+
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.lessons.models import ContentSource
+from dayleaf.lessons.withdrawal import lock_content, withdraw_content
 from dayleaf.rate_limits.service import RateLimit
 from dayleaf.reports.models import Report, ReportReason, ReportTargetType
+from dayleaf.reports.targets import ReportTarget
 from dayleaf.users.models import User
 
 REPORT_LIMIT = RateLimit("report", 30, timedelta(hours=1))
+WITHDRAWAL_REPORTER_COUNT = 3
 
 
-async def save_user_report(
+async def submit_report(
     database: AsyncSession,
     reporter_id: UUID,
-    reported_user_id: UUID,
+    target: ReportTarget,
     reason: ReportReason,
     current_time: datetime,
 ) -> None:
-    reported_user = await database.get(User, reported_user_id)
-    if reported_user is None or reported_user_id == reporter_id:
-        raise ApiError(ErrorCode.NOT_FOUND, "user_id must name another existing user")
+    # Locked before the insert, so that simultaneous reports are counted one after another.
+    content = await lock_content(database, target.content_id) if target.content_id else None
     details = {
         "reason": reason,
-        "reported_text": reported_user.display_name,
+        "reported_text": target.text,
         "created_at": current_time,
+        "resolved_at": None,
     }
     await database.execute(
         insert(Report)
         .values(
             reporter_id=reporter_id,
-            target_type=ReportTargetType.USER,
-            target_id=reported_user_id,
-            reported_user_id=reported_user_id,
+            target_type=target.type,
+            target_id=target.id,
+            reported_user_id=target.id if target.type is ReportTargetType.USER else None,
+            content_id=target.content_id,
             **details,
         )
         .on_conflict_do_update(
             index_elements=[Report.reporter_id, Report.target_type, Report.target_id], set_=details
         )
     )
+    if (
+        content is not None
+        and content.source is ContentSource.GENERATED
+        and await count_verified_reporters(database, content.id) >= WITHDRAWAL_REPORTER_COUNT
+    ):
+        await withdraw_content(database, content, current_time)
+
+
+async def count_verified_reporters(database: AsyncSession, content_id: UUID) -> int:
+    reporters = (
+        select(Report.reporter_id)
+        .join(User, User.id == Report.reporter_id)
+        .where(Report.content_id == content_id, User.email_verified_at.is_not(None))
+        .group_by(Report.reporter_id)
+        .having(~func.bool_or(Report.is_overruled))
+        .subquery()
+    )
+    return (await database.execute(select(func.count()).select_from(reporters))).scalar_one()

@@ -1,0 +1,26 @@
+from fastapi import APIRouter
+
+from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.clock import get_local_date
+from dayleaf.dependencies import CurrentTime, Database
+from dayleaf.review.queries import load_review
+from dayleaf.review.scheduling import record_review_answer
+from dayleaf.review.schemas import ReviewAnswerRequest, ReviewResponse
+
+router = APIRouter(prefix="/v1/review", tags=["review"])
+
+
+@router.get("")
+async def get_review(
+    user: CurrentUser, database: Database, current_time: CurrentTime
+) -> ReviewResponse:
+    """Return today's review, also before today's lesson is done, so that the app can cache it."""
+    return await load_review(database, user.id, get_local_date(current_time, user.timezone))
+
+
+@router.post("/answers", status_code=204)
+async def create_review_answer(
+    body: ReviewAnswerRequest, user: CurrentUser, database: Database, current_time: CurrentTime
+) -> None:
+    """Idempotent: only the first answer to a question on one `local_date` counts."""
+    await record_review_answer(database, user, body, current_time)
