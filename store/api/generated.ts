@@ -76,6 +76,38 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/progress/topics/${encodeURIComponent(String(queryArg))}`,
       }),
     }),
+    getLibraryPage: build.query<
+      GetLibraryPageApiResponse,
+      GetLibraryPageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/library`,
+        params: {
+          topic_key: queryArg.topicKey,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getReview: build.query<GetReviewApiResponse, GetReviewApiArg>({
+      query: () => ({ url: `/v1/review` }),
+    }),
+    createReviewAnswer: build.mutation<
+      CreateReviewAnswerApiResponse,
+      CreateReviewAnswerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/review/answers`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    createDataExport: build.mutation<
+      CreateDataExportApiResponse,
+      CreateDataExportApiArg
+    >({
+      query: () => ({ url: `/v1/me/exports`, method: "POST" }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/v1/me` }),
     }),
@@ -256,6 +288,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.userReportRequest,
       }),
     }),
+    reportProblem: build.mutation<
+      ReportProblemApiResponse,
+      ReportProblemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/reports`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     describeEvents: build.query<
       DescribeEventsApiResponse,
       DescribeEventsApiArg
@@ -307,6 +349,21 @@ export type GetProgressApiArg = void;
 export type GetExploredSubtopicsApiResponse =
   /** status 200 Successful Response */ SubtopicsResponse;
 export type GetExploredSubtopicsApiArg = TopicKey;
+export type GetLibraryPageApiResponse =
+  /** status 200 Successful Response */ LibraryPage;
+export type GetLibraryPageApiArg = {
+  topicKey?: TopicKey | null;
+  search?: string;
+  cursor?: string | null;
+};
+export type GetReviewApiResponse =
+  /** status 200 Successful Response */ ReviewResponse;
+export type GetReviewApiArg = void;
+export type CreateReviewAnswerApiResponse = unknown;
+export type CreateReviewAnswerApiArg = ReviewAnswerRequest;
+export type CreateDataExportApiResponse =
+  /** status 200 Successful Response */ DataExport;
+export type CreateDataExportApiArg = void;
 export type GetMeApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type GetMeApiArg = void;
@@ -379,6 +436,8 @@ export type ReportUserApiArg = {
   userId: string;
   userReportRequest: UserReportRequest;
 };
+export type ReportProblemApiResponse = unknown;
+export type ReportProblemApiArg = ProblemReportRequest;
 export type DescribeEventsApiResponse =
   /** status 200 Successful Response */ ServerMessage;
 export type DescribeEventsApiArg = void;
@@ -633,6 +692,8 @@ export type TopicProgress = {
 export type ProgressResponse = {
   best_streak: number;
   lesson_count: number;
+  /** Questions whose latest review was correct. */
+  retained_fact_count: number;
   /** The last eight weeks, oldest first. */
   weeks: WeekProgress[];
   /** Explored topics, most lessons first. */
@@ -647,6 +708,39 @@ export type ExploredSubtopic = {
 export type SubtopicsResponse = {
   /** Most recently completed first. */
   subtopics: ExploredSubtopic[];
+};
+export type LibraryPage = {
+  /** Newest first. */
+  lessons: LessonSummary[];
+  /** The next page's `cursor`; null on the last page. */
+  next_cursor: string | null;
+};
+export type ReviewQuestion = {
+  id: string;
+  order: number;
+  prompt: string;
+  options: string[];
+  correct_index: number;
+  explanation: string;
+  lesson_title: string;
+  language: Language;
+  /** The option chosen in this review, if any. */
+  answer: number | null;
+};
+export type ReviewResponse = {
+  local_date: string;
+  /** At most three; answered ones first. */
+  questions: ReviewQuestion[];
+};
+export type ReviewAnswerRequest = {
+  question_id: string;
+  /** The `local_date` of the review that was answered. */
+  local_date: string;
+  answer: number;
+};
+export type DataExport = {
+  exported_at: string;
+  [key: string]: unknown;
 };
 export type TextSize = "normal" | "large" | "xl";
 export type UserResponse = {
@@ -800,10 +894,15 @@ export type DeviceTokenRequest = {
   token: string;
   apns_environment?: ApnsEnvironment;
 };
-export type ReportReason =
-  "offensive_name" | "unwanted_contact" | "impersonation" | "something_else";
 export type UserReportRequest = {
-  reason: ReportReason;
+  reason:
+    "offensive_name" | "unwanted_contact" | "impersonation" | "something_else";
+};
+export type ProblemReportRequest = {
+  target_type: "lesson" | "question" | "reply";
+  /** The id of the user's own lesson, question or reply. */
+  target_id: string;
+  reason: "incorrect" | "inappropriate" | "unclear" | "something_else";
 };
 export type SubscribedMessage = {
   type: "subscribed";
@@ -828,6 +927,9 @@ export type LeagueChangedEvent = {
 export type LessonReadyEvent = {
   type: "lesson_ready";
   lesson_id: string;
+};
+export type LessonWithdrawnEvent = {
+  type: "lesson_withdrawn";
 };
 export type SessionRevokedEvent = {
   type: "session_revoked";
@@ -855,6 +957,9 @@ export type ServerMessage =
           type: "lesson_ready";
         } & LessonReadyEvent)
       | ({
+          type: "lesson_withdrawn";
+        } & LessonWithdrawnEvent)
+      | ({
           type: "session_revoked";
         } & SessionRevokedEvent)
     );
@@ -874,6 +979,10 @@ export const {
   useMarkLeagueResultSeenMutation,
   useGetProgressQuery,
   useGetExploredSubtopicsQuery,
+  useGetLibraryPageQuery,
+  useGetReviewQuery,
+  useCreateReviewAnswerMutation,
+  useCreateDataExportMutation,
   useGetMeQuery,
   useDeleteMeMutation,
   useUpdateMeMutation,
@@ -901,6 +1010,7 @@ export const {
   useUnblockUserMutation,
   useSaveDeviceTokenMutation,
   useReportUserMutation,
+  useReportProblemMutation,
   useDescribeEventsQuery,
   useGetHealthQuery,
 } = injectedRtkApi;

@@ -406,11 +406,13 @@ def upgrade() -> None:
         sa.Column("subtopic", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), server_default="", nullable=False),
         sa.Column("reading_minutes", sa.Integer(), nullable=False),
         sa.Column("question_count", sa.Integer(), nullable=False),
         sa.Column("is_off_topic", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("correct_count", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -425,6 +427,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
     )
     op.create_index(op.f("ix_lessons_content_id"), "lessons", ["content_id"], unique=False)
+    op.create_index(
+        "ix_lessons_library",
+        "lessons",
+        ["user_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["topic_key", "search_text"],
+        postgresql_where=sa.text(
+            "status = 'ready' AND (superseded_at IS NULL OR completed_at IS NOT NULL)"
+        ),
+    )
     op.create_index(
         op.f("ix_lessons_status_expires_at"),
         "lessons",
@@ -448,17 +460,29 @@ def upgrade() -> None:
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
         sa.Column(
             "target_type",
-            sa.Enum("user", name="reporttargettype", native_enum=False, length=32),
+            sa.Enum(
+                "user",
+                "lesson",
+                "question",
+                "reply",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("reported_user_id", sa.Uuid(), nullable=True),
+        sa.Column("content_id", sa.Uuid(), nullable=True),
         sa.Column(
             "reason",
             sa.Enum(
                 "offensive_name",
                 "unwanted_contact",
                 "impersonation",
+                "incorrect",
+                "inappropriate",
+                "unclear",
                 "something_else",
                 name="reportreason",
                 native_enum=False,
@@ -468,6 +492,14 @@ def upgrade() -> None:
         ),
         sa.Column("reported_text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_overruled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["content_id"],
+            ["lesson_contents.id"],
+            name=op.f("fk_reports_content_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["reported_user_id"],
             ["users.id"],
@@ -485,6 +517,7 @@ def upgrade() -> None:
             name=op.f("uq_reports_reporter_id_target_type_target_id"),
         ),
     )
+    op.create_index(op.f("ix_reports_content_id"), "reports", ["content_id"], unique=False)
     op.create_index(
         op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
     )
@@ -712,9 +745,46 @@ def upgrade() -> None:
         ["next_attempt_at"],
         unique=False,
     )
+    op.create_table(
+        "review_items",
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_missed", sa.Boolean(), nullable=False),
+        sa.Column("correct_count", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("answered_date", sa.Date(), nullable=True),
+        sa.Column("answer", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["quiz_questions.id"],
+            name=op.f("fk_review_items_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("question_id", name=op.f("pk_review_items")),
+    )
+    op.create_index(
+        op.f("ix_review_items_user_id_answered_date"),
+        "review_items",
+        ["user_id", "answered_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_review_items_user_id_is_missed_correct_count_due_date"),
+        "review_items",
+        ["user_id", "is_missed", "correct_count", "due_date"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_review_items_user_id_is_missed_correct_count_due_date"), table_name="review_items"
+    )
+    op.drop_index(op.f("ix_review_items_user_id_answered_date"), table_name="review_items")
+    op.drop_table("review_items")
     op.drop_index(op.f("ix_push_deliveries_next_attempt_at"), table_name="push_deliveries")
     op.drop_index(op.f("ix_push_deliveries_friendship_id"), table_name="push_deliveries")
     op.drop_index(op.f("ix_push_deliveries_device_token_id"), table_name="push_deliveries")
@@ -735,6 +805,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_content_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(
         "uq_lessons_current_daily",
@@ -746,6 +817,14 @@ def downgrade() -> None:
         op.f("ix_lessons_status_expires_at"),
         table_name="lessons",
         postgresql_where=sa.text("status_expires_at IS NOT NULL AND superseded_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_lessons_library",
+        table_name="lessons",
+        postgresql_include=["topic_key", "search_text"],
+        postgresql_where=sa.text(
+            "status = 'ready' AND (superseded_at IS NULL OR completed_at IS NOT NULL)"
+        ),
     )
     op.drop_index(op.f("ix_lessons_content_id"), table_name="lessons")
     op.drop_table("lessons")
