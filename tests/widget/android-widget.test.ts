@@ -8,7 +8,7 @@ import { buildStreak } from "../support/fixtures";
 import { TestPhone } from "../support/test-phone";
 
 const mockDrawWidget = jest.fn();
-jest.mock("react-native-android-widget/src/AndroidWidget", () => ({
+jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () => ({
   AndroidWidget: {
     getWidgetInfo: async () => [],
     drawWidgetById: (trees) => mockDrawWidget(trees),
