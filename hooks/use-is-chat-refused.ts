@@ -10,10 +10,7 @@ export function useIsChatRefused(lessonId: string): boolean {
   const dispatch = useAppDispatch();
   // A link can open the chat before Home has ever loaded.
   const isKnownFree = useAppSelector((state) => state.cache.home?.is_premium === false);
-  const { error } = useGetChatQuery(lessonId, {
-    skip: isKnownFree,
-    refetchOnMountOrArgChange: true,
-  });
+  const { error } = useGetChatQuery(lessonId, { skip: isKnownFree });
   const isForbidden = getErrorCode(error) === "premium_required";
 
   useEffect(() => {

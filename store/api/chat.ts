@@ -2,7 +2,11 @@ import { generatedApi } from "./generated";
 
 export const chatApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    getChat: { providesTags: (_chat, _error, id) => [{ type: "Chat", id }] },
+    getChat: {
+      providesTags: (_chat, _error, id) => [{ type: "Chat", id }],
+      // A kept 403 would turn away a user who has bought Premium since.
+      keepUnusedDataFor: 0,
+    },
     askQuestion: {
       // After an error too: the server may have stored a reply whose response was lost.
       invalidatesTags: (_reply, _error, { lessonId }) => [{ type: "Chat", id: lessonId }],

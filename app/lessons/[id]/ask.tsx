@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { ChatScreen } from "@/components/chat/chat-screen";
 import { LessonLoader } from "@/components/lesson/lesson-loader";

@@ -64,6 +64,7 @@ async def check_new_question(
     if conversation.remaining_question_count == 0:
         message = f"a lesson allows {MAX_QUESTIONS_PER_LESSON} questions"
         raise ApiError(ErrorCode.QUESTION_LIMIT_REACHED, message)
+    # A simultaneous retry can have stored this same question since `conversation` was loaded.
     existing_message = await database.get(ChatMessage, question_id)
     if existing_message is not None and (
         existing_message.lesson_id != conversation.lesson.id

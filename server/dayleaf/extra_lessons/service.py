@@ -81,6 +81,7 @@ async def _check_daily_cap(database: AsyncSession, user: User, current_time: dat
             Lesson.user_id == user.id,
             Lesson.kind == LessonKind.EXTRA,
             Lesson.status != LessonStatus.FAILED,
+            Lesson.superseded_at.is_(None),
             # After a time zone change, today's lessons can carry a later or an earlier date.
             or_(Lesson.local_date >= today, Lesson.created_at >= day_start),
         )
