@@ -42,6 +42,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="lessons/[id]/index" />
           <Stack.Screen name="lessons/[id]/quiz" />
           <Stack.Screen name="lessons/[id]/results" />
+          <Stack.Screen name="lessons/[id]/ask" />
           <Stack.Screen name="blocked-people" />
           <Stack.Screen
             name="premium"

@@ -3,7 +3,10 @@ import { randomUUID } from "expo-crypto";
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useGenerationStatus, type GenerationStatus } from "@/hooks/use-generation-status";
+import {
+  useGenerationStatus,
+  type GenerationStatus,
+} from "@/hooks/use-generation-status";
 import { getErrorCode } from "@/lib/api-error";
 import { useCreateExtraLessonMutation } from "@/store/api/extra-lessons";
 import type { ExtraLessonRequest, TopicKey } from "@/store/api/generated";
@@ -24,7 +27,8 @@ export function useExtraLesson({ extraLessons }: HomeView): ExtraLesson {
   const isFocused = useIsFocused();
   const [createExtraLesson, mutation] = useCreateExtraLessonMutation();
   const { originalArgs: request, data, error, isLoading, reset } = mutation;
-  const maxLessonCount = premiumApi.useGetPremiumStatusQuery().data?.max_extra_lessons_per_day;
+  const maxLessonCount =
+    premiumApi.useGetPremiumStatusQuery().data?.max_extra_lessons_per_day;
 
   const lesson = extraLessons.find(({ id }) => id === request?.id) ?? data;
   const { status, restartTimeout } = useGenerationStatus(

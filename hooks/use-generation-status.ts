@@ -30,7 +30,9 @@ export function useGenerationStatus(
     if (!isOnline || isNetworkError(request.error)) {
       return "offline";
     }
-    return request.error || hasTimedOut || lessonStatus === "failed" ? "failed" : "generating";
+    return request.error || hasTimedOut || lessonStatus === "failed"
+      ? "failed"
+      : "generating";
   }
 
   const status = getStatus();

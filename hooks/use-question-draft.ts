@@ -40,6 +40,7 @@ export function useQuestionDraft(lessonId: string): QuestionDraft {
       dispatch(draftChanged(lessonId, text));
     },
     sendDraft: () => draft && sendQuestion(draft),
-    sendText: (text) => sendQuestion(dispatch(draftChanged(lessonId, text)).payload.draft),
+    sendText: (text) =>
+      sendQuestion(dispatch(draftChanged(lessonId, text)).payload.draft),
   };
 }

@@ -12,6 +12,7 @@ import {
 import { accountSlice } from "@/store/slices/account";
 import { attemptsSlice } from "@/store/slices/attempts";
 import { cacheSlice } from "@/store/slices/cache";
+import { ChatSchema, chatSlice } from "@/store/slices/chat";
 import { deviceSlice } from "@/store/slices/device";
 import { InvitationSchema, invitationSlice } from "@/store/slices/invitation";
 import { NotificationsSchema, notificationsSlice } from "@/store/slices/notifications";
@@ -25,6 +26,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     account: accountSlice.reducer,
     attempts: attemptsSlice.reducer,
     cache: persistSlice(storage, cacheSlice, CacheSchema),
+    chat: persistSlice(storage, chatSlice, ChatSchema),
     device: deviceSlice.reducer,
     invitation: persistSlice(storage, invitationSlice, InvitationSchema),
     notifications: persistSlice(storage, notificationsSlice, NotificationsSchema),

@@ -26,7 +26,9 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
   if (chat.remaining_question_count === 0) {
     return (
       <ScreenFooter className="border-t border-border">
-        <Notice message={translate("chat.limitReached", { max: chat.max_question_count })} />
+        <Notice
+          message={translate("chat.limitReached", { max: chat.max_question_count })}
+        />
         <Button label={translate("chat.backToLesson")} onPress={goBack} />
       </ScreenFooter>
     );

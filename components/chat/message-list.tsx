@@ -1,7 +1,11 @@
 import { useRef, type ReactNode } from "react";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 
-import { QuestionBubble, ReplyBubble, ThinkingIndicator } from "@/components/chat/bubbles";
+import {
+  QuestionBubble,
+  ReplyBubble,
+  ThinkingIndicator,
+} from "@/components/chat/bubbles";
 import { DeclinedReply } from "@/components/chat/declined-reply";
 import { SuggestedQuestions } from "@/components/chat/suggested-questions";
 import { Companion } from "@/components/companion/companion";
@@ -105,12 +109,18 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
           title={translate("chat.introTitle")}
           message={translate("chat.introMessage", { title: isolateText(lesson.title) })}
         />
-        <View className="gap-3 pt-3">{messages.slice(0, latestIndex).map(renderMessage)}</View>
+        <View className="gap-3 pt-3">
+          {messages.slice(0, latestIndex).map(renderMessage)}
+        </View>
         <View className="gap-3 pt-3" onLayout={handleExchangeLayout}>
           {messages.slice(latestIndex).map(renderMessage)}
           {renderUnstoredExchange()}
           {canSuggest && (
-            <SuggestedQuestions lesson={lesson} messages={messages} onSelect={draft.sendText} />
+            <SuggestedQuestions
+              lesson={lesson}
+              messages={messages}
+              onSelect={draft.sendText}
+            />
           )}
         </View>
       </View>

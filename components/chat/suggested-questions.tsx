@@ -25,7 +25,10 @@ export function SuggestedQuestions({ lesson, messages, onSelect }: Props): React
     .slice(0, messages.length === 0 ? 3 : 2);
 
   return (
-    <ContentDirection direction={getDirection(lesson.language)} className="items-end gap-2">
+    <ContentDirection
+      direction={getDirection(lesson.language)}
+      className="items-end gap-2"
+    >
       {suggestions.map((text) => (
         <Touchable
           key={text}

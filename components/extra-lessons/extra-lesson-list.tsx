@@ -14,7 +14,9 @@ export function ExtraLessonList({ lessons }: { lessons: LessonSummary[] }): Reac
   const { translate } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const readyLessons = lessons.filter(({ status }) => status === "ready").reverse();
-  const visibleLessons = isExpanded ? readyLessons : readyLessons.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleLessons = isExpanded
+    ? readyLessons
+    : readyLessons.slice(0, COLLAPSED_ROW_COUNT);
   // Caches the newest lesson for offline use, even if it became ready without being opened.
   useLesson(readyLessons[0]?.id);
 

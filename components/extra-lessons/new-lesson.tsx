@@ -34,7 +34,7 @@ export function NewLesson({ home, isPrimary = false }: Props): ReactNode {
   }
   if (status === "capped") {
     return isPrimary ? (
-      <DayCompletedCard reason="capped" streak={home.streak.current} />
+      <DayCompletedCard variant="capped" streak={home.streak.current} />
     ) : (
       <Notice icon="moon" message={translate("home.cappedMessage")} />
     );
@@ -76,7 +76,7 @@ export function NewLesson({ home, isPrimary = false }: Props): ReactNode {
       </View>
     );
   return isPrimary ? (
-    <DayCompletedCard reason="premium" streak={home.streak.current}>
+    <DayCompletedCard variant="premium" streak={home.streak.current}>
       {actions}
     </DayCompletedCard>
   ) : (

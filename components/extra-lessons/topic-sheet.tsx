@@ -41,7 +41,11 @@ export function TopicSheet({ onSelect, onClose }: Props): ReactNode {
     <Sheet title={translate("home.topicSheetTitle")} onClose={onClose}>
       <View className="flex-row flex-wrap gap-2.5">
         {TOPIC_KEYS.map((topicKey) => (
-          <TopicOption key={topicKey} topicKey={topicKey} onPress={() => onSelect(topicKey)} />
+          <TopicOption
+            key={topicKey}
+            topicKey={topicKey}
+            onPress={() => onSelect(topicKey)}
+          />
         ))}
       </View>
     </Sheet>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { NewLesson } from "@/components/extra-lessons/new-lesson";
 import { CompanionGreeting } from "@/components/home/companion-greeting";
 import { DayCompletedCard } from "@/components/home/day-completed-card";
 import { LessonCard } from "@/components/home/lesson-card";
@@ -11,6 +12,9 @@ import type { HomeView } from "@/store/home-selectors";
 export function DailyLesson({ home }: { home: HomeView }): ReactNode {
   const { status, requestLesson } = useDailyLesson(home);
   const { lesson, streak } = home;
+  const newLesson = home.isPremium && (
+    <NewLesson key={home.today} home={home} isPrimary={status === "completed"} />
+  );
 
   if (status === "generating" || status === "failed" || status === "offline") {
     return <PendingLessonCard status={status} streak={streak} onRetry={requestLesson} />;
@@ -20,13 +24,14 @@ export function DailyLesson({ home }: { home: HomeView }): ReactNode {
   }
   return status === "completed" ? (
     <>
-      <DayCompletedCard isPremium={home.isPremium} streak={streak.current} />
+      {newLesson || <DayCompletedCard variant="free" streak={streak.current} />}
       <LessonRow lesson={lesson} />
     </>
   ) : (
     <>
       <CompanionGreeting streak={streak} topicKey={lesson.topic_key} />
       <LessonCard lesson={lesson} />
+      {newLesson}
     </>
   );
 }

@@ -6,31 +6,42 @@ import { HeroCard } from "@/components/home/hero-card";
 import { Button } from "@/components/ui/button";
 import { useTranslation } from "@/hooks/use-translation";
 
-type Props = { isPremium: boolean; streak: number };
+type Props = {
+  /** `capped` is a Premium user who has had all of today's extra lessons. */
+  variant: "free" | "premium" | "capped";
+  streak: number;
+  /** The actions of the `premium` variant. */
+  children?: ReactNode;
+};
 
-export function DayCompletedCard({ isPremium, streak }: Props): ReactNode {
+export function DayCompletedCard({ variant, streak, children }: Props): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
-  if (isPremium) {
+  if (variant === "premium") {
     return (
       <HeroCard
         illustration={<Companion mood="idle" size={136} streak={streak} />}
         title={translate("home.premiumDoneTitle")}
         message={translate("home.premiumDoneMessage")}
-      />
+      >
+        {children}
+      </HeroCard>
     );
   }
+  const isFree = variant === "free";
   return (
     <HeroCard
       illustration={<Companion mood="sleep" size={136} streak={streak} />}
       title={translate("home.comeBackTitle")}
-      message={translate("home.comeBackMessage")}
+      message={translate(isFree ? "home.comeBackMessage" : "home.cappedMessage")}
     >
-      <Button
-        label={translate("home.seePremium")}
-        variant="link"
-        onPress={() => router.push("/premium")}
-      />
+      {isFree && (
+        <Button
+          label={translate("home.seePremium")}
+          variant="link"
+          onPress={() => router.push("/premium")}
+        />
+      )}
     </HeroCard>
   );
 }

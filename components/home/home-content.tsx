@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ExtraLessonList } from "@/components/extra-lessons/extra-lesson-list";
 import { ReceivedCheers } from "@/components/friends/received-cheers";
 import { DailyLesson } from "@/components/home/daily-lesson";
 import { SyncNotices } from "@/components/home/sync-notices";
@@ -13,6 +14,7 @@ export function HomeContent({ home }: { home: HomeView }): ReactNode {
   return (
     <>
       <DailyLesson home={home} />
+      <ExtraLessonList lessons={home.extraLessons} />
       <SyncNotices />
       <ReceivedCheers />
       <Card className="py-3">

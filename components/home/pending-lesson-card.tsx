@@ -15,9 +15,16 @@ type Props = {
   status: "generating" | "failed" | "offline";
   streak: StreakState;
   onRetry: () => void;
+  /** Offered after a failure, for a lesson that the user can do without. */
+  onCancel?: () => void;
 };
 
-export function PendingLessonCard({ status, streak, onRetry }: Props): ReactNode {
+export function PendingLessonCard({
+  status,
+  streak,
+  onRetry,
+  onCancel,
+}: Props): ReactNode {
   const { translate } = useTranslation();
   const { colors } = useTheme();
   const latestLesson = useAppSelector((state) => state.cache.lessons[0]);
@@ -44,6 +51,9 @@ export function PendingLessonCard({ status, streak, onRetry }: Props): ReactNode
           />
         ) : (
           <Button label={translate("common.tryAgain")} onPress={onRetry} />
+        )}
+        {!isGenerating && onCancel && (
+          <Button label={translate("common.cancel")} variant="link" onPress={onCancel} />
         )}
       </HeroCard>
       {status === "offline" && latestLesson && !streak.is_today_done && (

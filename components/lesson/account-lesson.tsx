@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { AskButton } from "@/components/chat/ask-button";
 import { LessonScreen } from "@/components/lesson/lesson-screen";
 import { useAppSelector } from "@/hooks/redux";
 import { useTranslation } from "@/hooks/use-translation";
@@ -19,6 +20,7 @@ export function AccountLesson({ lesson }: { lesson: LessonResponse }): ReactNode
       lesson={lesson}
       caption={translate("common.minutes", { count: lesson.reading_minutes })}
       quizLabel={translate(isQuizStarted ? "lesson.continueQuiz" : startKey)}
+      closingActions={<AskButton lessonId={lesson.id} />}
       onOpenQuiz={() => router.navigate(`/lessons/${lesson.id}/quiz`)}
     />
   );

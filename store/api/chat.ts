@@ -10,7 +10,10 @@ export const chatApi = generatedApi.enhanceEndpoints({
     askQuestion: {
       // After an error too: the server may have stored a reply whose response was lost.
       invalidatesTags: (_reply, _error, { lessonId }) => [{ type: "Chat", id: lessonId }],
-      async onQueryStarted({ lessonId, chatQuestionRequest }, { dispatch, queryFulfilled }) {
+      async onQueryStarted(
+        { lessonId, chatQuestionRequest },
+        { dispatch, queryFulfilled },
+      ) {
         const { id, text } = chatQuestionRequest;
         const reply = (await queryFulfilled.catch(() => null))?.data;
         if (!id || reply?.category !== "lesson") {

@@ -22,7 +22,8 @@ export type CacheState = {
 
 const initialState: CacheState = { home: null, homeFetchDate: null, lessons: [] };
 
-const { createDailyLesson, getHome, getLesson } = generatedApi.endpoints;
+const { createDailyLesson, createExtraLesson, getHome, getLesson } =
+  generatedApi.endpoints;
 
 /** The API responses that must be readable after a cold start without a network. */
 export const cacheSlice = createSlice({
@@ -57,8 +58,19 @@ export const cacheSlice = createSlice({
         state.home = payload;
         state.homeFetchDate = getLocalDate(new Date(meta.fulfilledTimeStamp));
       })
+      // Keeps Home right from a new or retried extra lesson until the next refetch.
+      .addMatcher(createExtraLesson.matchFulfilled, ({ home }, { payload }) => {
+        if (home) {
+          const otherLessons = home.extra_lessons.filter(({ id }) => id !== payload.id);
+          home.extra_lessons = [...otherLessons, payload];
+        }
+      })
       .addMatcher(
-        isAnyOf(createDailyLesson.matchFulfilled, getLesson.matchFulfilled),
+        isAnyOf(
+          createDailyLesson.matchFulfilled,
+          createExtraLesson.matchFulfilled,
+          getLesson.matchFulfilled,
+        ),
         (state, { payload }) => {
           if (payload.status === "ready") {
             state.lessons = [

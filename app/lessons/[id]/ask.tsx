@@ -11,6 +11,8 @@ export default function AskRoute(): ReactNode {
     return <Redirect href="/premium" />;
   }
   return (
-    <LessonLoader>{(lesson) => <ChatScreen key={lesson.id} lesson={lesson} />}</LessonLoader>
+    <LessonLoader>
+      {(lesson) => <ChatScreen key={lesson.id} lesson={lesson} />}
+    </LessonLoader>
   );
 }
