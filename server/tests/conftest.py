@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.support.events",
     "tests.support.factories",
     "tests.support.friends",
+    "tests.support.generation",
     "tests.support.sign_in",
     "tests.support.leagues",
 ]

@@ -30,7 +30,7 @@ def score_longest_option(question: QuestionDraft) -> float:
 
 
 def compute_longest_option_scores(lessons: Sequence[StockLesson]) -> dict[Language, float]:
-    scores = defaultdict(list)
+    scores: dict[Language, list[float]] = defaultdict(list)
     for lesson in lessons:
         scores[lesson.language].extend(map(score_longest_option, lesson.draft.questions))
     return {language: fmean(scores[language]) for language in Language if language in scores}

@@ -61,7 +61,7 @@ class LessonContent(Base):
     audio_status: Mapped[AudioStatus] = mapped_column(default=AudioStatus.PENDING)
     # Null unless a lesson needs audio that is missing.
     narration_due_at: Mapped[datetime | None]
-    narration_failure_count: Mapped[int] = mapped_column(default=0)
+    narration_failure_count: Mapped[int] = mapped_column(default=0, server_default="0")
     narrated_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     # A withdrawn content is given to no further lesson.
@@ -105,7 +105,7 @@ class Lesson(Base):
     status: Mapped[LessonStatus]
     # When a generating lesson counts as failed, or a failed one is retried; otherwise null.
     status_expires_at: Mapped[datetime | None]
-    failure_count: Mapped[int] = mapped_column(default=0)
+    failure_count: Mapped[int] = mapped_column(default=0, server_default="0")
     local_date: Mapped[date]
     topic_key: Mapped[TopicKey]
     language: Mapped[Language]

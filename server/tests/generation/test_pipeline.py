@@ -3,26 +3,14 @@ import socket
 
 import pytest
 
+from dayleaf.generation.language_detection import detect_language
 from dayleaf.generation.pipeline import LessonGenerator, LessonRejectedError, LessonRequest
 from dayleaf.integrations.language_model import LanguageModel
 from dayleaf.languages import Language
 from dayleaf.topics import TopicKey
-from dev.canned_server.app import CannedServer
 from dev.canned_server.faults import Fault
-from tests.mocks.http_server import serve_on_loopback
 
 REQUEST = LessonRequest(TopicKey.HISTORY, Language.EN)
-
-
-@pytest.fixture
-def canned_server():
-    return CannedServer()
-
-
-@pytest.fixture
-async def canned_server_url(canned_server):
-    async with serve_on_loopback(canned_server.create_app()) as base_url:
-        yield f"{base_url}/v1"
 
 
 async def generate_lesson(base_url, request=REQUEST, max_retries=0, timeout_seconds=10):
@@ -112,3 +100,10 @@ async def test_excluded_subtopic_is_rejected(canned_server_url):
     request = LessonRequest(TopicKey.HISTORY, Language.EN, ["silk_road"], subtopic_key="silk_road")
 
     assert await get_rejection_reason(canned_server_url, request=request) == "repeated_subtopic"
+
+
+@pytest.mark.parametrize("language", Language)
+async def test_lesson_is_generated_in_the_requested_language(canned_server_url, language):
+    lesson = await generate_lesson(canned_server_url, LessonRequest(TopicKey.SPACE, language))
+
+    assert detect_language(lesson.body) == language

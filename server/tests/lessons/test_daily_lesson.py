@@ -11,7 +11,7 @@ async def request_daily_lesson(client, account):
     return (await client.post("/v1/lessons/daily", headers=account.headers)).json()
 
 
-async def test_simultaneous_requests_create_one_lesson(client, create_account, create_content):
+async def test_20_simultaneous_requests_create_one_lesson(client, create_account, create_content):
     await create_content()
     account = await create_account()
 

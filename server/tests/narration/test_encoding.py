@@ -9,22 +9,14 @@ from dayleaf.integrations.speech import EspeakSynthesizer, SpeechError, SpeechSe
 from dayleaf.languages import Language
 from dayleaf.narration.encoding import narrate_script
 from dayleaf.narration.segmentation import split_script
-from dev.canned_server.app import CannedServer
 from dev.canned_server.faults import Fault
-from tests.mocks.http_server import serve_on_loopback
 from tests.support.sample_lessons import SAMPLE_DIRECTORY
 
 
 @pytest.fixture
-def canned_server():
-    return CannedServer()
-
-
-@pytest.fixture
-async def speech_server(canned_server):
-    async with serve_on_loopback(canned_server.create_app()) as base_url:
-        voices = {Language.EN: "emma", Language.HE: "noa"}
-        yield SpeechServer(f"{base_url}/v1", "canned", voices, max_retries=0)
+def speech_server(canned_server_url):
+    voices = {Language.EN: "emma", Language.HE: "noa"}
+    return SpeechServer(canned_server_url, "canned", voices, max_retries=0)
 
 
 def test_script_is_split_at_paragraphs_then_sentences():

@@ -1,0 +1,57 @@
+from dataclasses import replace
+
+import pytest
+from sqlalchemy import select
+
+from dayleaf.generation.catalog import load_catalog
+from dayleaf.lessons import stock
+from dayleaf.lessons.models import LessonContent
+
+ENGLISH_LESSON, HEBREW_LESSON = (
+    next(lesson for lesson in load_catalog() if lesson.language == code) for code in ("en", "he")
+)
+
+
+@pytest.fixture
+def store_catalog(context, database, monkeypatch):
+    async def store(*lessons):
+        monkeypatch.setattr(stock, "load_catalog", lambda: lessons)
+        await stock.store_stock_contents(context)
+        return (await database.scalars(select(LessonContent))).all()
+
+    return store
+
+
+async def test_unchanged_file_keeps_its_row(store_catalog):
+    [first] = await store_catalog(ENGLISH_LESSON)
+
+    [second] = await store_catalog(ENGLISH_LESSON)
+
+    assert second.id == first.id
+
+
+async def test_edited_file_does_not_lend_its_audio_to_earlier_copies(
+    lessons_api, create_account, store_catalog
+):
+    await store_catalog(ENGLISH_LESSON)
+    account = await create_account()
+    await lessons_api.request_daily(account)
+    edited_draft = ENGLISH_LESSON.draft.model_copy(update={"title": "Edited"})
+
+    [content] = await store_catalog(replace(ENGLISH_LESSON, draft=edited_draft))
+
+    lesson = await lessons_api.request_daily(account)
+    assert content.title == "Edited"
+    assert (lesson["title"], lesson["audio_status"]) == (ENGLISH_LESSON.draft.title, "device_voice")
+
+
+async def test_generated_contents_are_left_alone(create_content, store_catalog):
+    generated = await create_content(source="generated")
+
+    assert [content.id for content in await store_catalog()] == [generated.id]
+
+
+async def test_hebrew_is_read_by_the_device_without_a_speech_server(store_catalog):
+    [content] = await store_catalog(HEBREW_LESSON)
+
+    assert content.audio_status == "device_voice"
