@@ -142,7 +142,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("narration_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("narration_failure_count", sa.Integer(), nullable=False),
+        sa.Column("narration_failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("narrated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
@@ -372,7 +372,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("status_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column(
             "topic_key",
