@@ -5,6 +5,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Confirmation } from "@/components/ui/confirmation-sheet";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
 import { useBlockUserMutation, useRemoveFriendMutation } from "@/store/api/friends";
@@ -15,6 +16,7 @@ type Props = { user: UserSummary; isFriend?: boolean; onClose: () => void };
 /** Remove, report or block another user. */
 export function UserActionsSheet({ user, isFriend = false, onClose }: Props): ReactNode {
   const { translate } = useTranslation();
+  const hasRoomForAvatar = !useIsSingleColumn();
   const [step, setStep] = useState<"menu" | "remove" | "report" | "block">("menu");
   const [removeFriend, removal] = useRemoveFriendMutation();
   const [blockUser, blocking] = useBlockUserMutation();
@@ -30,7 +32,7 @@ export function UserActionsSheet({ user, isFriend = false, onClose }: Props): Re
   return (
     <Sheet
       title={isolateText(user.display_name)}
-      leading={<Avatar userId={user.user_id} displayName={user.display_name} />}
+      leading={hasRoomForAvatar && <Avatar userId={user.user_id} displayName={user.display_name} />}
       onClose={onClose}
     >
       {step === "menu" && (

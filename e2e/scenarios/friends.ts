@@ -28,6 +28,8 @@ export const scenarios: Scenarios = {
     await app.launch(account);
     await app.getButton("friends.cheer.dismiss").waitFor();
     await capture("home-cheer");
+    await app.getButton("reminders.prompt.dismiss").scrollIntoViewIfNeeded();
+    await capture("home-permission-offer");
 
     await app.openPath("/friends");
     await app.getText("friends.list.title").waitFor();
@@ -96,6 +98,15 @@ export const scenarios: Scenarios = {
     await app.getText("friends.block.unblock").click();
     await app.getText("friends.block.emptyTitle").waitFor();
     await capture("blocked-people-empty");
+  },
+
+  async "invitation page"({ api, app, capture }) {
+    const { user } = await api.createAccount();
+    await app.page.goto(`${api.url}/invite/${user.friend_code}?lang=${user.language}`);
+    await capture("page-invitation");
+
+    await app.page.goto(`${api.url}/invite/K7?lang=${user.language}`);
+    await capture("page-invitation-incomplete");
   },
 
   async "no data"({ api, app, capture }) {

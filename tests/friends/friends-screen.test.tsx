@@ -75,7 +75,7 @@ test("a refused code keeps the text and explains why", async () => {
   await renderApp(phone, "/friends");
   await pressButton("Add friend");
 
-  fireEvent.changeText(screen.getByLabelText("Your friend’s code"), "2222 2222");
+  fireEvent.changeText(screen.getByLabelText("Enter their code"), "2222 2222");
   await pressButton("Send request");
 
   expect(screen.getByText(/couldn’t find anyone with that code/)).toBeVisible();
@@ -123,7 +123,7 @@ test("closing the cheers on Home marks them seen", async () => {
   phone.api.setRoute("POST /v1/cheers/seen", NO_CONTENT);
   await renderApp(phone);
   expect(
-    screen.getByText("\u2068Ben\u2069 and 2 other friends are cheering you on!"),
+    screen.getByText("\u2068Ben\u2069 and 2 other friends cheered you on!"),
   ).toBeVisible();
 
   await pressButton("Hide this cheer");

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
@@ -56,4 +56,8 @@ class FriendCodeRequest(RequestModel):
 
 
 class CheersSeenRequest(RequestModel):
-    until: AwareDatetime = Field(description="`created_at` of the newest cheer that was shown.")
+    until: AwareDatetime = Field(
+        ge=datetime(2000, 1, 1, tzinfo=UTC),
+        lt=datetime(3000, 1, 1, tzinfo=UTC),
+        description="`created_at` of the newest cheer that was shown.",
+    )

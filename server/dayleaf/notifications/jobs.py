@@ -14,7 +14,12 @@ from dayleaf.integrations.push import (
     PushSender,
 )
 from dayleaf.notifications.models import PushDelivery
-from dayleaf.notifications.queue import ClaimedPush, claim_due_pushes, record_push_result
+from dayleaf.notifications.queue import (
+    ClaimedPush,
+    claim_due_pushes,
+    delete_deliveries,
+    record_push_failure,
+)
 
 # Bounds a whole attempt, which the per-read timeouts do not. Shorter than CLAIM_LEASE.
 SEND_TIMEOUT_SECONDS = 30
@@ -47,11 +52,23 @@ async def send_due_pushes(context: AppContext, platform: DevicePlatform) -> None
         if not pushes:
             return
         results = await asyncio.gather(*(send_push(context, sender, push) for push in pushes))
-        for push, result in zip(pushes, results, strict=True):
-            # One transaction each: a batch could deadlock with a cascading delete.
+        await record_results(context, list(zip(pushes, results, strict=True)))
+
+
+async def record_results(
+    context: AppContext, attempts: list[tuple[ClaimedPush, PushResult]]
+) -> None:
+    current_time = context.services.clock.get_current_time()
+    accepted_ids = [
+        push.delivery.id for push, result in attempts if result.outcome is PushOutcome.ACCEPTED
+    ]
+    async with context.session_factory.begin() as database:
+        await delete_deliveries(database, accepted_ids)
+    for push, result in attempts:
+        if result.outcome is not PushOutcome.ACCEPTED:
+            # One transaction each, so that no row lock is held while waiting for another.
             async with context.session_factory.begin() as database:
-                current_time = context.services.clock.get_current_time()
-                await record_push_result(database, push, result, current_time)
+                await record_push_failure(database, push, result, current_time)
 
 
 async def send_push(context: AppContext, sender: PushSender, push: ClaimedPush) -> PushResult:

@@ -82,15 +82,24 @@ def compute_retry_delay(attempt_count: int, retry_after: timedelta) -> timedelta
     return max(backoff, retry_after) * random.uniform(1, 1.25)
 
 
-async def record_push_result(
+async def delete_deliveries(database: AsyncSession, delivery_ids: Sequence[UUID]) -> None:
+    # A locked row is being deleted by a cascade, and waiting for it could deadlock.
+    unlocked_ids = (
+        select(PushDelivery.id)
+        .where(PushDelivery.id.in_(delivery_ids))
+        .with_for_update(skip_locked=True)
+    )
+    await database.execute(delete(PushDelivery).where(PushDelivery.id.in_(unlocked_ids)))
+
+
+async def record_push_failure(
     database: AsyncSession, push: ClaimedPush, result: PushResult, current_time: datetime
 ) -> None:
-    is_this_delivery = PushDelivery.id == push.delivery.id
     if result.outcome is PushOutcome.TRANSIENT_FAILURE:
         delay = compute_retry_delay(push.delivery.attempt_count, result.retry_after)
         await database.execute(
             update(PushDelivery)
-            .where(is_this_delivery)
+            .where(PushDelivery.id == push.delivery.id)
             .values(next_attempt_at=current_time + delay)
         )
         return
@@ -101,4 +110,4 @@ async def record_push_result(
                 DeviceToken.id == push.device.id, DeviceToken.updated_at == push.device.updated_at
             )
         )
-    await database.execute(delete(PushDelivery).where(is_this_delivery))
+    await delete_deliveries(database, [push.delivery.id])

@@ -1,6 +1,8 @@
 import asyncio
 from datetime import UTC, datetime, timedelta
 
+import pytest
+
 from dayleaf.friends.cheers import delete_old_cheers
 from tests.support.friends import get_error
 
@@ -101,6 +103,13 @@ async def test_marking_cheers_seen_keeps_a_later_one(
     await client.post("/v1/cheers/seen", json={"until": shown["created_at"]}, headers=ben.headers)
 
     assert await list_cheering_names(friends_api, ben) == ["Zoe"]
+
+
+@pytest.mark.parametrize("until", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59-12:00"])
+async def test_time_outside_the_storable_range_is_refused(client, ben, until):
+    response = await client.post("/v1/cheers/seen", json={"until": until}, headers=ben.headers)
+
+    assert response.status_code == 422
 
 
 async def test_cheer_from_a_blocked_user_is_hidden(friends_api, ada, ben, friendship):

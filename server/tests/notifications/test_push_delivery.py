@@ -67,6 +67,14 @@ async def test_concurrent_workers_send_each_push_once(queue_cheer, context, apns
     assert len(apns.requests) == 3
 
 
+async def test_accepted_push_leaves_the_queue(queue_cheer, context, database):
+    await queue_cheer("ios")
+
+    await send_ios_pushes(context)
+
+    assert await database.scalar(select(PushDelivery)) is None
+
+
 async def test_dead_tokens_are_deleted(queue_cheer, context, database, apns, fcm):
     await queue_cheer("ios")
     await queue_cheer("android")
