@@ -32,7 +32,11 @@ export function UserActionsSheet({ user, isFriend = false, onClose }: Props): Re
   return (
     <Sheet
       title={isolateText(user.display_name)}
-      leading={hasRoomForAvatar && <Avatar userId={user.user_id} displayName={user.display_name} />}
+      leading={
+        hasRoomForAvatar && (
+          <Avatar userId={user.user_id} displayName={user.display_name} />
+        )
+      }
       onClose={onClose}
     >
       {step === "menu" && (

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from dayleaf.friends.cheers import delete_old_cheers
+from dayleaf.notifications.jobs import send_ios_pushes
 from tests.support.friends import get_error
 
 
@@ -12,7 +13,7 @@ async def list_cheering_names(friends_api, account):
     return [cheer["display_name"] for cheer in activity["unseen_cheers"]]
 
 
-async def test_acceptance_12_friend_cheer(client, friends_api, ada, ben):
+async def test_acceptance_12_friend_cheer(client, context, friends_api, ada, ben):
     await friends_api.save_device_token(ben, "phone-of-ben")
     request = await friends_api.send_code(ben, "K7QM4XTP")
     await friends_api.answer_request(ada, request, "accept")
@@ -20,7 +21,7 @@ async def test_acceptance_12_friend_cheer(client, friends_api, ada, ben):
     assert await friends_api.list_names(ben) == ["Ada"]
 
     assert (await friends_api.send_cheer(ada, ben)).status_code == 204
-    await client.post("/dev/jobs/run")
+    await send_ios_pushes(context)
 
     [push] = (await client.get("/dev/pushes")).json()
     assert push["device_token"] == "phone-of-ben"
