@@ -5,6 +5,9 @@ import { createDeviceHomeWidget } from "@/widgets/device-home-widget.ios";
 import { buildStreak } from "../support/fixtures";
 
 const mockWidget = { layout: "", updateTimeline: jest.fn() };
+// @expo/ui's native views and module exist only on a phone.
+jest.mock("@expo/ui/swift-ui", () => ({}));
+jest.mock("expo", () => ({ requireNativeModule: () => ({}) }));
 jest.mock("expo-widgets", () => ({
   createWidget: (_name, layout) => Object.assign(mockWidget, { layout }),
 }));
