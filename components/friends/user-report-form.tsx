@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
 
+import { ReportForm } from "@/components/reports/report-form";
 import { Button } from "@/components/ui/button";
-import { ErrorNotice, Notice } from "@/components/ui/notice";
-import { RadioOption } from "@/components/ui/radio-option";
-import { SectionTitle } from "@/components/ui/screen-header";
+import { Notice } from "@/components/ui/notice";
 import { useTranslation } from "@/hooks/use-translation";
 import { useReportUserMutation } from "@/store/api/friends";
 
@@ -19,7 +17,6 @@ type Props = { userId: string; onBlock: () => void; onDone: () => void };
 
 export function UserReportForm({ userId, onBlock, onDone }: Props): ReactNode {
   const { translate } = useTranslation();
-  const [selectedReason, setSelectedReason] = useState<(typeof REASONS)[number]>();
   const [reportUser, { error, isLoading, isSuccess }] = useReportUserMutation();
 
   if (isSuccess) {
@@ -37,28 +34,11 @@ export function UserReportForm({ userId, onBlock, onDone }: Props): ReactNode {
   }
 
   return (
-    <>
-      <SectionTitle title={translate("reports.question")} />
-      <View role="radiogroup" className="gap-2.5">
-        {REASONS.map((reason) => (
-          <RadioOption
-            key={reason}
-            label={translate(`reports.reasons.${reason}`)}
-            isSelected={reason === selectedReason}
-            onSelect={() => setSelectedReason(reason)}
-          />
-        ))}
-      </View>
-      <ErrorNotice error={error} />
-      <Button
-        label={translate("reports.send")}
-        isLoading={isLoading}
-        isDisabled={!selectedReason}
-        onPress={() =>
-          selectedReason &&
-          reportUser({ userId, userReportRequest: { reason: selectedReason } })
-        }
-      />
-    </>
+    <ReportForm
+      reasons={REASONS}
+      isSending={isLoading}
+      error={error}
+      onSend={(reason) => reportUser({ userId, userReportRequest: { reason } })}
+    />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { AskButton } from "@/components/chat/ask-button";
 import { LessonScreen } from "@/components/lesson/lesson-screen";
+import { ReportButton } from "@/components/reports/report-button";
 import { useAppSelector } from "@/hooks/redux";
 import { useTranslation } from "@/hooks/use-translation";
 import type { LessonResponse } from "@/store/api/generated";
@@ -21,6 +22,9 @@ export function AccountLesson({ lesson }: { lesson: LessonResponse }): ReactNode
       caption={translate("common.minutes", { count: lesson.reading_minutes })}
       quizLabel={translate(isQuizStarted ? "lesson.continueQuiz" : startKey)}
       closingActions={<AskButton lessonId={lesson.id} />}
+      headerActions={
+        <ReportButton target={{ target_type: "lesson", target_id: lesson.id }} />
+      }
       onOpenQuiz={() => router.navigate(`/lessons/${lesson.id}/quiz`)}
     />
   );

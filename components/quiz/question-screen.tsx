@@ -29,6 +29,10 @@ type Props = {
   streak?: number;
   /** Shown above the button, when continuing has failed. */
   errorMessage?: string;
+  /** An icon button at the end of the header. */
+  headerAction?: ReactNode;
+  /** Shown above the prompt, for a question that is asked apart from its lesson. */
+  context?: ReactNode;
   onAnswer: (optionIndex: number) => void;
   onContinue: () => void;
 };
@@ -42,6 +46,8 @@ export function QuestionScreen({
   answer,
   streak,
   errorMessage,
+  headerAction,
+  context,
   onAnswer,
   onContinue,
 }: Props): ReactNode {
@@ -107,12 +113,14 @@ export function QuestionScreen({
           answeredCount={questionIndex + (isAnswered ? 1 : 0)}
           questionIndex={questionIndex}
           questionCount={questionCount}
+          action={headerAction}
         />
       }
       footer={footer}
       scrollViewRef={scrollViewRef}
     >
       <Text color="muted-foreground">{progressText}</Text>
+      {context}
       <ContentDirection direction={getDirection(language)} className="grow gap-3">
         <LessonText
           text={question.prompt}

@@ -5,12 +5,18 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useTranslation } from "@/hooks/use-translation";
 
-type Props = { answeredCount: number; questionIndex: number; questionCount: number };
+type Props = {
+  answeredCount: number;
+  questionIndex: number;
+  questionCount: number;
+  action?: ReactNode;
+};
 
 export function QuizHeader({
   answeredCount,
   questionIndex,
   questionCount,
+  action,
 }: Props): ReactNode {
   const { translate } = useTranslation();
   const goBack = useGoBack();
@@ -37,6 +43,7 @@ export function QuizHeader({
           />
         ))}
       </View>
+      {action}
     </View>
   );
 }

@@ -8,6 +8,7 @@ type Props = {
   answers: number[];
   streak?: number;
   errorMessage?: string;
+  renderHeaderAction?: (questionIndex: number) => ReactNode;
   onAnswer: (questionIndex: number, optionIndex: number) => void;
   onFinish: () => void;
 };
@@ -16,6 +17,7 @@ type Props = {
 export function Quiz({
   lesson: { questions, language },
   answers,
+  renderHeaderAction,
   onAnswer,
   onFinish,
   ...screenProps
@@ -33,6 +35,7 @@ export function Quiz({
         questionIndex={questionIndex}
         questionCount={questions.length}
         answer={answers[questionIndex]}
+        headerAction={renderHeaderAction?.(questionIndex)}
         onAnswer={(optionIndex) => onAnswer(questionIndex, optionIndex)}
         onContinue={
           questionIndex === lastIndex

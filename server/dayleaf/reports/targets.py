@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, null, select
+from sqlalchemy import Uuid, bindparam, func, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.chat.models import ChatMessage, ChatRole
@@ -12,8 +12,8 @@ from dayleaf.lessons.models import Lesson, LessonStatus, QuizQuestion
 from dayleaf.reports.models import ReportTargetType
 from dayleaf.users.models import User
 
-TARGET_ID = bindparam("target_id")
-REPORTER_ID = bindparam("reporter_id")
+TARGET_ID = bindparam("target_id", type_=Uuid)
+REPORTER_ID = bindparam("reporter_id", type_=Uuid)
 IS_OWN_LESSON = (Lesson.user_id == REPORTER_ID) & (Lesson.status == LessonStatus.READY)
 # PostgreSQL arrays start at index 1.
 CORRECT_OPTION = QuizQuestion.options[QuizQuestion.correct_index + 1]
