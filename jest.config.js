@@ -24,6 +24,8 @@ module.exports = {
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dev/dist"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    // d3-hierarchy ships as .mjs, which the preset does not transform.
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   })),
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { PremiumRow } from "@/components/premium/premium-row";
 import { AboutSection } from "@/components/settings/about-section";
 import { AccountSection } from "@/components/settings/account-section";
+import { LeagueSection } from "@/components/settings/league-section";
 import { LearningSection } from "@/components/settings/learning-section";
 import { ProfileSection } from "@/components/settings/profile-section";
 import { ReminderSection } from "@/components/settings/reminder-section";
@@ -19,6 +20,7 @@ export default function SettingsScreen(): ReactNode {
       <PremiumRow />
       <LearningSection />
       <ReminderSection />
+      <LeagueSection />
       <AboutSection />
       <AccountSection />
     </Screen>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, RefreshControl, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Companion } from "@/components/companion/companion";
 import { FriendCard } from "@/components/friends/friend-card";
@@ -15,7 +15,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionTitle } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
-import { useTheme } from "@/hooks/use-theme";
+import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { useTranslation } from "@/hooks/use-translation";
 import type { FriendsResponse, UserSummary } from "@/store/api/generated";
 
@@ -30,15 +30,8 @@ type Props = {
 export function FriendList({ data, heading, onRefresh }: Props): ReactNode {
   const { friends, incoming_requests: incoming, outgoing_requests: outgoing } = data;
   const { translate } = useTranslation();
-  const { colors } = useTheme();
   const [selectedUser, setSelectedUser] = useState<UserSummary | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   const header = (
     <View className="gap-3">
@@ -100,14 +93,7 @@ export function FriendList({ data, heading, onRefresh }: Props): ReactNode {
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerClassName="gap-3 px-5 pb-5 pt-3"
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshList}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-          />
-        }
+        refreshControl={refreshControl}
       />
       {selectedUser && (
         <UserActionsSheet

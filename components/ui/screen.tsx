@@ -1,7 +1,8 @@
-import { useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { useTheme } from "@/hooks/use-theme";
 
 type Props = {
@@ -31,13 +32,7 @@ export function Screen({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshContent(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh?.();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <KeyboardAvoidingView
@@ -57,16 +52,7 @@ export function Screen({
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={refreshContent}
-                  tintColor={colors.primary}
-                  colors={[colors.primary]}
-                />
-              )
-            }
+            refreshControl={refreshControl}
           >
             <View className={`grow gap-3.5 px-5 pb-5 pt-3 ${contentClassName}`}>
               {children}

@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { LeagueContent } from "@/components/league/league-content";
+import { LeagueResultSheet } from "@/components/league/league-result-sheet";
+import { ErrorState } from "@/components/ui/error-state";
+import { Screen } from "@/components/ui/screen";
+import { ScreenTitle } from "@/components/ui/screen-header";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useLeague } from "@/hooks/use-league";
+import { useTranslation } from "@/hooks/use-translation";
+
+export default function LeagueScreen(): ReactNode {
+  const { translate } = useTranslation();
+  const { league, minutesLeft, error, isFetching, refetch } = useLeague();
+  const isFocused = useIsFocused();
+  if (!league) {
+    return (
+      <Screen isTab>
+        <ScreenTitle title={translate("common.tabs.league")} />
+        {error ? (
+          <ErrorState
+            error={error}
+            isRetrying={isFetching}
+            onRetry={refetch}
+            offlineMessage={translate("league.offlineMessage")}
+          />
+        ) : (
+          <Skeleton heights={[100, 52, 48, 48, 48, 48, 48, 48]} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen isTab isScrollable={false}>
+      <LeagueContent
+        league={league}
+        minutesLeft={minutesLeft}
+        error={error}
+        onRefresh={refetch}
+      />
+      {league.last_result && isFocused && (
+        <LeagueResultSheet
+          key={league.last_result.week_start}
+          result={league.last_result}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { ProgressContent } from "@/components/progress/progress-content";
+import { ErrorState } from "@/components/ui/error-state";
+import { Screen } from "@/components/ui/screen";
+import { ScreenTitle } from "@/components/ui/screen-header";
+import { Skeleton } from "@/components/ui/skeleton";
+import { StaleDataNotice } from "@/components/ui/stale-data-notice";
+import { useRefetchOnScreenFocus } from "@/hooks/use-refetch-on-screen-focus";
+import { useTranslation } from "@/hooks/use-translation";
+import { useGetProgressQuery } from "@/store/api/progress";
+
+export default function ProgressScreen(): ReactNode {
+  const { translate } = useTranslation();
+  const { data: progress, error, isFetching, refetch } = useGetProgressQuery();
+  useRefetchOnScreenFocus(refetch);
+  return (
+    <Screen isTab onRefresh={refetch}>
+      <ScreenTitle title={translate("common.tabs.progress")} />
+      {progress && (
+        <>
+          <StaleDataNotice
+            error={error}
+            offlineMessage={translate("progress.offlineNotice")}
+          />
+          <ProgressContent progress={progress} />
+        </>
+      )}
+      {!progress && error && (
+        <ErrorState
+          error={error}
+          isRetrying={isFetching}
+          onRetry={refetch}
+          offlineMessage={translate("progress.offlineMessage")}
+        />
+      )}
+      {!progress && !error && <Skeleton heights={[70, 190, 320]} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { buildHome, buildUser } from "../support/fixtures";
+import { buildLeague, buildMembers, buildProgress } from "../support/league-fixtures";
+import { advanceTime, renderApp } from "../support/render-app";
+import { createSignedInPhone } from "../support/test-phone";
+
+const USER_ID = buildUser().id;
+const RESULT = { week_start: "2027-03-01", rank: 3, rank_zone: "promotion", new_tier: 2 };
+
+async function openScreen(path, routes) {
+  const phone = await createSignedInPhone();
+  Object.entries(routes).forEach(([route, handler]) =>
+    phone.api.setRoute(route, handler),
+  );
+  await renderApp(phone, path);
+  return phone;
+}
+
+function openLeague(fields = {}, routes = {}) {
+  return openScreen("/league", { "GET /v1/league": buildLeague(fields), ...routes });
+}
+
+async function press(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
+describe("League", () => {
+  test("the user's row states rank, points and zone", async () => {
+    await openLeague({ members: buildMembers(USER_ID, { size: 8 }) });
+
+    expect(screen.getByLabelText("Rank 4, You, 50 points, Promotion zone")).toBeVisible();
+  });
+
+  test("the time left follows the server's clock, not the phone's", async () => {
+    await openLeague();
+
+    expect(screen.getByText("3 days 9 hours left")).toBeVisible();
+  });
+
+  test("the league reloads when its week ends", async () => {
+    const phone = await openLeague({ current_time: "2027-03-14T23:59:50Z" });
+    phone.api.setRoute("GET /v1/league", buildLeague({ tier: 3 }));
+
+    await advanceTime(20_000);
+    await advanceTime();
+
+    expect(screen.getByText("Sapling League")).toBeVisible();
+  });
+
+  test("the Friends toggle shows the friends' ranking", async () => {
+    const members = [
+      { user_id: "friend", display_name: "Ben", weekly_points: 90, rank: 1 },
+      { user_id: USER_ID, display_name: "Ada", weekly_points: 40, rank: 2 },
+    ];
+    await openLeague({}, { "GET /v1/league/friends": { members } });
+
+    fireEvent.press(screen.getByRole("radio", { name: "Friends" }));
+    await advanceTime();
+
+    expect(screen.getByLabelText("Rank 2, You, 40 points")).toBeVisible();
+  });
+
+  test("the last result closes even if the server cannot be told", async () => {
+    await openLeague({ last_result: RESULT });
+    expect(screen.getByText("You moved up!")).toBeOnTheScreen();
+
+    await press("Continue");
+
+    expect(screen.queryByText("You moved up!")).toBeNull();
+  });
+
+  test("going offline keeps the ranking and says so", async () => {
+    const phone = await openLeague({ members: buildMembers(USER_ID, { size: 8 }) });
+
+    act(() => phone.setOnline(false));
+
+    expect(screen.getByText(/ranking may be out of date/)).toBeVisible();
+    expect(screen.getByText("You")).toBeVisible();
+  });
+
+  test("Home shows the rank", async () => {
+    await openScreen("/", {
+      "GET /v1/home": buildHome({ league_tier: 2, league_rank: 4 }),
+    });
+
+    expect(screen.getByLabelText("Sprout League: Rank 4")).toBeVisible();
+  });
+});
+
+describe("Progress", () => {
+  test("the first day invites a lesson", async () => {
+    await openScreen("/progress", { "GET /v1/progress": buildProgress([]) });
+
+    expect(screen.getByText("Go to today’s lesson")).toBeVisible();
+  });
+
+  test("the chart has a text equivalent", async () => {
+    await openScreen("/progress", { "GET /v1/progress": buildProgress([3], [1, 2]) });
+
+    expect(
+      screen.getByLabelText("Week of Jan 18: 1 lesson. Week of Jan 25: 2 lessons."),
+    ).toBeVisible();
+  });
+
+  test("a bubble lists its subtopics a page at a time", async () => {
+    const subtopics = Array.from({ length: 26 }, (_, index) => ({
+      lesson_id: `lesson-${index}`,
+      subtopic: `Subtopic ${index}`,
+      language: "en",
+      completed_at: "2027-03-01T12:00:00Z",
+    }));
+    await openScreen("/progress", {
+      "GET /v1/progress": buildProgress([26]),
+      "GET /v1/progress/topics/history": { subtopics },
+    });
+    fireEvent(screen.getByTestId("curiosity-map"), "layout", {
+      nativeEvent: { layout: { width: 315 } },
+    });
+
+    await press("History, 26 lessons");
+    expect(screen.getAllByText(/Subtopic/)).toHaveLength(25);
+    await press("Show more");
+
+    expect(screen.getAllByText(/Subtopic/)).toHaveLength(26);
+  });
+});
