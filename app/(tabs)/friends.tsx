@@ -4,10 +4,10 @@ import { AddFriendSheet } from "@/components/friends/add-friend-sheet";
 import { FriendList } from "@/components/friends/friend-list";
 import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
-import { ErrorNotice, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenTitle } from "@/components/ui/screen-header";
 import { Skeleton } from "@/components/ui/skeleton";
+import { StaleDataNotice } from "@/components/ui/stale-data-notice";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useFriends } from "@/hooks/use-friends";
 import { useTranslation } from "@/hooks/use-translation";
@@ -16,7 +16,7 @@ import { invitationClosed, selectInvitationCode } from "@/store/slices/invitatio
 export default function FriendsScreen(): ReactNode {
   const { translate } = useTranslation();
   const dispatch = useAppDispatch();
-  const { data, error, isFetching, isOffline, refetch } = useFriends();
+  const { data, error, isFetching, refetch } = useFriends();
   const invitationCode = useAppSelector(selectInvitationCode);
   const [isAdding, setIsAdding] = useState(false);
 
@@ -49,11 +49,10 @@ export default function FriendsScreen(): ReactNode {
             heading={
               <>
                 {title}
-                {isOffline ? (
-                  <Notice kind="offline" message={translate("friends.offlineNotice")} />
-                ) : (
-                  <ErrorNotice error={error} />
-                )}
+                <StaleDataNotice
+                  error={error}
+                  offlineMessage={translate("friends.offlineNotice")}
+                />
               </>
             }
           />

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
 import {
@@ -14,6 +15,7 @@ import {
 /** Shows the friends' cheers until the user closes them. */
 export function ReceivedCheers(): ReactNode {
   const { translate } = useTranslation();
+  const hasRoomForIcon = !useIsSingleColumn();
   const { data: activity } = useGetFriendActivityQuery();
   const [markCheersSeen] = useMarkCheersSeenMutation();
   const [newestCheer, ...olderCheers] = activity?.unseen_cheers ?? [];
@@ -23,7 +25,7 @@ export function ReceivedCheers(): ReactNode {
   const name = isolateText(newestCheer.display_name);
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-streak-tint py-2 pe-1 ps-4">
-      <Icon name="sparkles" size={24} color="streak" />
+      {hasRoomForIcon && <Icon name="sparkles" size={24} color="streak" />}
       <Text weight="medium" className="flex-1 py-1">
         {olderCheers.length === 0
           ? translate("friends.cheer.received", { name })

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePushPermission } from "@/hooks/use-push-permission";
@@ -19,10 +20,12 @@ export function PermissionOffer(): ReactNode {
     return null;
   }
   return (
-    <Notice icon="notifications" message={translate("reminders.prompt.message")}>
+    <Card className="gap-2">
+      <Text>{translate("reminders.prompt.message")}</Text>
       <Button
         label={translate("reminders.prompt.allow")}
-        variant="secondary"
+        variant="tinted"
+        icon="notifications"
         isCompact
         onPress={requestPermission}
       />
@@ -31,6 +34,6 @@ export function PermissionOffer(): ReactNode {
         variant="link"
         onPress={() => dispatch(permissionOffered())}
       />
-    </Notice>
+    </Card>
   );
 }
