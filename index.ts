@@ -6,6 +6,7 @@ import { registerApp } from "@/register-app";
 import { createDeviceBilling } from "@/services/billing/device-billing";
 import { createDeviceAudioCache } from "@/services/device-audio-cache";
 import { createDeviceConnectivity } from "@/services/device-connectivity";
+import { createDeviceFileSharing } from "@/services/device-file-sharing";
 import { createDeviceIdentityProvider } from "@/services/device-identity-provider";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
 import { createDevicePush } from "@/services/device-push";
@@ -24,6 +25,7 @@ registerApp({
   billing: createDeviceBilling(),
   connectivity: createDeviceConnectivity(),
   eventStream: createEventStream(apiUrl, WebSocket),
+  fileSharing: createDeviceFileSharing(),
   homeWidget: createDeviceHomeWidget(AsyncStorage),
   httpClient: createHttpClient(apiUrl),
   identityProvider: createDeviceIdentityProvider(

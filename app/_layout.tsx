@@ -44,6 +44,8 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="lessons/[id]/results" />
           <Stack.Screen name="lessons/[id]/ask" />
           <Stack.Screen name="blocked-people" />
+          <Stack.Screen name="library" />
+          <Stack.Screen name="review" />
           <Stack.Screen
             name="premium"
             options={{

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { DeviceTimePicker } from "@/components/preferences/device-time-picker";
 import { createDeviceAudioCache } from "@/services/device-audio-cache";
 import { createDeviceConnectivity } from "@/services/device-connectivity";
+import { createDeviceFileSharing } from "@/services/device-file-sharing";
 import { deviceLayoutDirection } from "@/services/device-layout-direction";
 import { deviceTokenStorage } from "@/services/device-token-storage";
 
@@ -15,6 +16,7 @@ export function setUpPhone(): PlatformSetup {
       apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`,
       audioCache: createDeviceAudioCache(),
       connectivity: createDeviceConnectivity(),
+      fileSharing: createDeviceFileSharing(),
       layoutDirection: deviceLayoutDirection,
       TimePicker: DeviceTimePicker,
       tokenStorage: deviceTokenStorage,

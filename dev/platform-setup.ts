@@ -10,6 +10,7 @@ export type PlatformSetup = {
     | "apiUrl"
     | "audioCache"
     | "connectivity"
+    | "fileSharing"
     | "layoutDirection"
     | "TimePicker"
     | "tokenStorage"

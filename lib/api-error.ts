@@ -10,6 +10,8 @@ export type ApiError = {
   retryAfterSeconds?: number;
 };
 
+const PERMANENT_REFUSAL_STATUSES = [403, 404, 409, 413, 422];
+
 export function isApiError(error: unknown): error is ApiError {
   return (
     typeof error === "object" && error !== null && "code" in error && "status" in error
@@ -18,6 +20,11 @@ export function isApiError(error: unknown): error is ApiError {
 
 export function getErrorCode(error: unknown): ApiErrorCode | null {
   return isApiError(error) ? error.code : null;
+}
+
+/** Whether sending the same request again would get the same refusal. */
+export function isPermanentRefusal(error: unknown): boolean {
+  return isApiError(error) && PERMANENT_REFUSAL_STATUSES.includes(error.status ?? 0);
 }
 
 export function isNetworkError(error: unknown): boolean {

@@ -6,6 +6,7 @@ import type { Connectivity } from "./connectivity";
 import type { EventStream } from "./event-stream";
 import type { IdentityProvider } from "./identity-provider";
 import type { HomeWidget } from "./home-widget";
+import type { FileSharing } from "./file-sharing";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
 import type { Push } from "./push";
@@ -20,6 +21,7 @@ export interface Services {
   billing: Billing;
   connectivity: Connectivity;
   eventStream: EventStream;
+  fileSharing: FileSharing;
   homeWidget: HomeWidget;
   httpClient: AxiosInstance;
   /** Null where the phone or the build has no platform sign-in. */

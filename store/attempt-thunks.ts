@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { getErrorCode, isApiError } from "@/lib/api-error";
+import { getErrorCode, isPermanentRefusal } from "@/lib/api-error";
 import { getDeviceTimeZone, getLocalDate } from "@/lib/dates";
 import { calculatePoints, countCorrectAnswers } from "@/lib/points";
 import type { AppThunk, RootState } from "@/store";
@@ -15,8 +15,6 @@ import {
   refusalsDismissed,
 } from "@/store/slices/attempts";
 import { selectCachedLesson } from "@/store/slices/cache";
-
-const PERMANENT_REFUSAL_STATUSES = [403, 404, 409, 413, 422];
 
 /** One date's daily lessons earn points once, also when one superseded the other. */
 function selectCanEarnPoints(state: RootState, lesson: LessonResponse): boolean {
@@ -111,10 +109,7 @@ export function syncAttempts(): AppThunk<Promise<void>> {
         dispatch(attemptAccepted({ attempt, response }));
         await deleteAttempt(storage, attempt);
       } catch (error) {
-        if (
-          !isApiError(error) ||
-          !PERMANENT_REFUSAL_STATUSES.includes(error.status ?? 0)
-        ) {
+        if (!isPermanentRefusal(error)) {
           return;
         }
         dispatch(attemptRefused(attempt.request.id));

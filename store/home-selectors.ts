@@ -20,7 +20,10 @@ export type HomeView = {
   isPremium: boolean;
 };
 
-function applyAttempts(summary: LessonSummary, attempts: QueuedAttempt[]): LessonSummary {
+export function applyAttempts(
+  summary: LessonSummary,
+  attempts: QueuedAttempt[],
+): LessonSummary {
   const attempt = attempts.find(({ request }) => request.lesson_id === summary.id);
   return attempt && !summary.is_completed
     ? { ...summary, is_completed: true, correct_count: attempt.correctCount }

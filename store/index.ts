@@ -23,6 +23,7 @@ export function createStore(services: Services) {
       await Promise.all([
         services.tokenStorage.deleteToken(),
         services.audioCache.retainAudio([]),
+        services.fileSharing.deleteSharedFiles(),
       ]);
     },
   });

@@ -5,8 +5,11 @@ import { baseApi } from "@/store/api/base";
 import { persistSlice } from "@/store/persistence";
 import {
   CacheSchema,
+  LibrarySchema,
   PreferencesSchema,
   QuizSchema,
+  ReviewAnswersSchema,
+  ReviewSchema,
   SessionSchema,
 } from "@/store/schemas";
 import { accountSlice } from "@/store/slices/account";
@@ -15,9 +18,12 @@ import { cacheSlice } from "@/store/slices/cache";
 import { ChatSchema, chatSlice } from "@/store/slices/chat";
 import { deviceSlice } from "@/store/slices/device";
 import { InvitationSchema, invitationSlice } from "@/store/slices/invitation";
+import { librarySlice } from "@/store/slices/library";
 import { NotificationsSchema, notificationsSlice } from "@/store/slices/notifications";
 import { preferencesSlice } from "@/store/slices/preferences";
 import { quizSlice } from "@/store/slices/quiz";
+import { reviewSlice } from "@/store/slices/review";
+import { reviewAnswersSlice } from "@/store/slices/review-answers";
 import { sessionSlice } from "@/store/slices/session";
 
 export function createRootReducer(storage: KeyValueStorage) {
@@ -29,9 +35,12 @@ export function createRootReducer(storage: KeyValueStorage) {
     chat: persistSlice(storage, chatSlice, ChatSchema),
     device: deviceSlice.reducer,
     invitation: persistSlice(storage, invitationSlice, InvitationSchema),
+    library: persistSlice(storage, librarySlice, LibrarySchema),
     notifications: persistSlice(storage, notificationsSlice, NotificationsSchema),
     preferences: persistSlice(storage, preferencesSlice, PreferencesSchema),
     quiz: persistSlice(storage, quizSlice, QuizSchema),
+    review: persistSlice(storage, reviewSlice, ReviewSchema),
+    reviewAnswers: persistSlice(storage, reviewAnswersSlice, ReviewAnswersSchema),
     session: persistSlice(storage, sessionSlice, SessionSchema),
   });
 }

@@ -26,19 +26,19 @@ const LessonSummarySchema = v.object({
   title: v.string(),
 });
 
+const QuestionSchema = v.object({
+  prompt: v.string(),
+  options: v.array(v.string()),
+  correct_index: v.number(),
+  explanation: v.string(),
+});
+
 const LessonSchema = v.object({
   ...LessonSummarySchema.entries,
   body: v.string(),
   created_at: v.string(),
   audio_url: v.nullable(v.string()),
-  questions: v.array(
-    v.object({
-      prompt: v.string(),
-      options: v.array(v.string()),
-      correct_index: v.number(),
-      explanation: v.string(),
-    }),
-  ),
+  questions: v.array(QuestionSchema),
 });
 
 const HomeSchema = v.object({
@@ -66,6 +66,8 @@ export const CacheSchema = v.object({
   lessons: v.array(LessonSchema),
 });
 
+export const LibrarySchema = v.object({ recentLessons: v.array(LessonSummarySchema) });
+
 export const PreferencesSchema = v.object({
   language: LanguageSchema,
   textSize: TextSizeSchema,
@@ -88,6 +90,26 @@ export const QuizSchema = v.object({
       correctCount: v.number(),
       questionCount: v.number(),
       points: v.number(),
+    }),
+  ),
+});
+
+export const ReviewSchema = v.object({
+  latest: v.nullable(
+    v.object({ local_date: DateSchema, questions: v.array(QuestionSchema) }),
+  ),
+});
+
+export const ReviewAnswersSchema = v.object({
+  answers: v.array(
+    v.object({
+      userId: v.string(),
+      request: v.object({
+        question_id: v.string(),
+        local_date: DateSchema,
+        answer: v.number(),
+      }),
+      isSent: v.boolean(),
     }),
   ),
 });

@@ -4,6 +4,7 @@ import { deleteAttempt, loadAttempts } from "@/store/attempt-storage";
 import { flushPersistedState } from "@/store/persistence";
 import { sessionEnded } from "@/store/session-actions";
 import { queueLoaded } from "@/store/slices/attempts";
+import { reviewAnswersDeleted } from "@/store/slices/review-answers";
 import { sessionStarted } from "@/store/slices/session";
 
 function openSession({ session_token, user }: SessionResponse): AppThunk<Promise<void>> {
@@ -54,6 +55,7 @@ export function signOut(): AppThunk<Promise<void>> {
 export function forgetDeletedAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const { queue } = getState().attempts;
+    dispatch(reviewAnswersDeleted({ userId: getState().session.user?.id }));
     dispatch(sessionEnded({ reason: "signed_out" }));
     await Promise.all(queue.map((attempt) => deleteAttempt(storage, attempt)));
   };

@@ -6,6 +6,7 @@ import { DailyLesson } from "@/components/home/daily-lesson";
 import { SyncNotices } from "@/components/home/sync-notices";
 import { WeeklyStats } from "@/components/home/weekly-stats";
 import { PermissionOffer } from "@/components/notifications/permission-offer";
+import { ReviewOffer } from "@/components/review/review-offer";
 import { WeekStrip } from "@/components/streak/week-strip";
 import { Card } from "@/components/ui/card";
 import type { HomeView } from "@/store/home-selectors";
@@ -15,6 +16,7 @@ export function HomeContent({ home }: { home: HomeView }): ReactNode {
     <>
       <DailyLesson home={home} />
       <ExtraLessonList lessons={home.extraLessons} />
+      {home.lesson?.is_completed && <ReviewOffer />}
       <SyncNotices />
       <ReceivedCheers />
       <Card className="py-3">

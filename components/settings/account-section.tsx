@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
+import { DataExportSheet } from "@/components/settings/data-export-sheet";
 import { SignOutSheet } from "@/components/settings/sign-out-sheet";
 import { Row, RowGroup } from "@/components/ui/row";
 import { SectionTitle } from "@/components/ui/screen-header";
@@ -12,6 +13,7 @@ export function AccountSection(): ReactNode {
   const router = useRouter();
   const user = useCurrentUser();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const [isExporting, setIsExporting] = useState(false);
   return (
     <>
       <SectionTitle title={translate("settings.account")} />
@@ -25,6 +27,11 @@ export function AccountSection(): ReactNode {
           onPress={() => router.push("/account/confirm-email?purpose=new_password")}
         />
         <Row
+          icon="download"
+          label={translate("library.export.title")}
+          onPress={() => setIsExporting(true)}
+        />
+        <Row
           icon="log-out"
           label={translate("settings.signOut")}
           onPress={() => setIsSigningOut(true)}
@@ -36,6 +43,7 @@ export function AccountSection(): ReactNode {
           onPress={() => router.push("/account/delete")}
         />
       </RowGroup>
+      {isExporting && <DataExportSheet onClose={() => setIsExporting(false)} />}
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </>
   );

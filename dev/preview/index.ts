@@ -8,6 +8,7 @@ import type { TokenStorage } from "@/services/token-storage";
 
 import { API_PORT, type PlatformSetup } from "../platform-setup";
 import { previewAudioCache } from "./audio-cache";
+import { previewFileSharing } from "./file-sharing";
 import { PreviewFrame } from "./preview-frame";
 import { PREVIEW_STORAGE_KEYS } from "./storage-keys";
 import { PreviewTimePicker } from "./time-picker";
@@ -66,6 +67,7 @@ export function setUpPreview(): PlatformSetup {
         `http://${location.hostname}:${API_PORT}`,
       audioCache: previewAudioCache,
       connectivity,
+      fileSharing: previewFileSharing,
       layoutDirection,
       TimePicker: PreviewTimePicker,
       tokenStorage,

@@ -7,7 +7,9 @@ export const dailyLoopApi = generatedApi.enhanceEndpoints({
       invalidatesTags: (user) => (user ? ["Home", "League", "Friends"] : []),
     },
     getHome: { providesTags: ["Home"] },
-    createDailyLesson: { invalidatesTags: (lesson) => (lesson ? ["Home"] : []) },
+    createDailyLesson: {
+      invalidatesTags: (lesson) => (lesson ? ["Home", "Library"] : []),
+    },
     getLesson: { providesTags: (_lesson, _error, id) => [{ type: "Lesson", id }] },
     createAttempt: {
       invalidatesTags: (result, _error, { lesson_id }) =>

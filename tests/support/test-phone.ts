@@ -17,6 +17,7 @@ export class TestPhone {
   readonly Socket = createMockSocketClass();
   readonly storedValues = new Map<string, string>();
   readonly cachedAudioUrls = new Set<string>();
+  readonly sharedFiles = new Map<string, string>();
   /** The direction passed to each restart. */
   readonly restarts: string[] = [];
   direction = "ltr";
@@ -51,6 +52,10 @@ export class TestPhone {
         this.cachedAudioUrls.forEach(
           (url) => urls.includes(url) || this.cachedAudioUrls.delete(url),
         ),
+    },
+    fileSharing: {
+      shareJsonFile: async (name, json) => void this.sharedFiles.set(name, json),
+      deleteSharedFiles: async () => this.sharedFiles.clear(),
     },
     connectivity: {
       subscribe: (listener) => {

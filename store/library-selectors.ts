@@ -1,0 +1,33 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import type { RootState } from "@/store";
+import { applyAttempts } from "@/store/home-selectors";
+import { selectCachedLesson } from "@/store/slices/cache";
+
+const OFFLINE_LESSON_COUNT = 7;
+
+/** The Library's lessons that open without a network, with unsent attempts counted in. */
+export const selectSavedLessons = createSelector(
+  [
+    (state: RootState) => state.library.recentLessons,
+    (state: RootState) => state.cache.lessons,
+    (state: RootState) => state.attempts.queue,
+  ],
+  (recentLessons, cachedLessons, queue) => {
+    const attempts = queue.filter(({ isRefused }) => !isRefused);
+    return recentLessons
+      .filter((summary) => cachedLessons.some(({ id }) => id === summary.id))
+      .map((summary) => applyAttempts(summary, attempts));
+  },
+);
+
+/** The lessons that must work offline, but whose text or audio URL the phone lacks. */
+export function selectUnsavedLessonIds(state: RootState): string[] {
+  return state.library.recentLessons
+    .slice(0, OFFLINE_LESSON_COUNT)
+    .map(({ id }) => id)
+    .filter((id) => {
+      const lesson = selectCachedLesson(state, id);
+      return !lesson || lesson.audio_status === "pending";
+    });
+}

@@ -1,0 +1,36 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import type { RootState } from "@/store";
+import type { ReviewAnswerRequest, ReviewResponse } from "@/store/api/generated";
+import { selectHomeView } from "@/store/home-selectors";
+
+/** Today's cached review, with the answers given on this phone filled in. */
+export const selectTodaysReview = createSelector(
+  [
+    (state: RootState) => state.review.latest,
+    (state: RootState) => state.reviewAnswers.answers,
+    (state: RootState) => selectHomeView(state)?.today,
+  ],
+  (review, answers, today): ReviewResponse | null => {
+    if (!review || review.local_date !== today) {
+      return null;
+    }
+    const requests = answers
+      .map(({ request }) => request)
+      .filter(({ local_date }) => local_date === today);
+    const questions = review.questions.map((question) => {
+      const request = requests.find(({ question_id }) => question_id === question.id);
+      return { ...question, answer: question.answer ?? request?.answer ?? null };
+    });
+    return { ...review, questions };
+  },
+);
+
+/** The signed-in account's oldest unsent answer. */
+export function selectNextUnsentAnswer(
+  state: RootState,
+): ReviewAnswerRequest | undefined {
+  return state.reviewAnswers.answers.find(
+    ({ userId, isSent }) => !isSent && userId === state.session.user?.id,
+  )?.request;
+}

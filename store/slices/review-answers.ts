@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { generatedApi, type ReviewAnswerRequest } from "@/store/api/generated";
+import { sessionEnded } from "@/store/session-actions";
+
+export type ReviewAnswer = {
+  userId: string;
+  request: ReviewAnswerRequest;
+  /** A sent answer stays for the rest of its day, as an older response can still arrive. */
+  isSent: boolean;
+};
+
+const initialState: { answers: ReviewAnswer[] } = { answers: [] };
+
+function findAnswer(
+  answers: ReviewAnswer[],
+  { question_id, local_date }: ReviewAnswerRequest,
+): ReviewAnswer | undefined {
+  return answers.find(
+    ({ request }) =>
+      request.question_id === question_id && request.local_date === local_date,
+  );
+}
+
+/** The answers given on this phone, oldest first. Unsent ones outlive their session. */
+export const reviewAnswersSlice = createSlice({
+  name: "reviewAnswers",
+  initialState,
+  reducers: {
+    reviewAnswered(state, { payload }: PayloadAction<Omit<ReviewAnswer, "isSent">>) {
+      if (!findAnswer(state.answers, payload.request)) {
+        state.answers.push({ ...payload, isSent: false });
+      }
+    },
+    reviewAnswerSent(state, { payload }: PayloadAction<ReviewAnswerRequest>) {
+      const answer = findAnswer(state.answers, payload);
+      if (answer) {
+        answer.isSent = true;
+      }
+    },
+    reviewAnswersDeleted(state, { payload }: PayloadAction<{ userId?: string }>) {
+      state.answers = state.answers.filter(({ userId }) => userId !== payload.userId);
+    },
+  },
+  extraReducers(builder) {
+    builder
+      .addCase(sessionEnded, (state) => {
+        state.answers = state.answers.filter(({ isSent }) => !isSent);
+      })
+      .addMatcher(
+        generatedApi.endpoints.getReview.matchFulfilled,
+        (state, { payload }) => {
+          state.answers = state.answers.filter(
+            ({ isSent, request }) => !isSent || request.local_date >= payload.local_date,
+          );
+        },
+      );
+  },
+});
+
+export const { reviewAnswered, reviewAnswersDeleted, reviewAnswerSent } =
+  reviewAnswersSlice.actions;
