@@ -1,6 +1,8 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProgressContent } from "@/components/progress/progress-content";
+import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenTitle } from "@/components/ui/screen-header";
@@ -12,11 +14,23 @@ import { useGetProgressQuery } from "@/store/api/progress";
 
 export default function ProgressScreen(): ReactNode {
   const { translate } = useTranslation();
+  const router = useRouter();
   const { data: progress, error, isFetching, refetch } = useGetProgressQuery();
   useRefetchOnScreenFocus(refetch);
   return (
     <Screen isTab onRefresh={refetch}>
-      <ScreenTitle title={translate("common.tabs.progress")} />
+      <ScreenTitle
+        title={translate("common.tabs.progress")}
+        action={
+          <Button
+            label={translate("library.title")}
+            icon="library"
+            variant="tinted"
+            isCompact
+            onPress={() => router.push("/library")}
+          />
+        }
+      />
       {progress && (
         <>
           <StaleDataNotice

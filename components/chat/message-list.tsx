@@ -9,6 +9,7 @@ import {
 import { DeclinedReply } from "@/components/chat/declined-reply";
 import { SuggestedQuestions } from "@/components/chat/suggested-questions";
 import { Companion } from "@/components/companion/companion";
+import { ReportButton } from "@/components/reports/report-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
@@ -60,7 +61,11 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
     return role === "user" ? (
       <QuestionBubble key={id} text={text} />
     ) : (
-      <ReplyBubble key={id} text={text} language={lesson.language} />
+      <ReplyBubble key={id} text={text} language={lesson.language}>
+        <View className="-mb-2 -me-3 -mt-3 self-end">
+          <ReportButton target={{ target_type: "reply", target_id: id }} />
+        </View>
+      </ReplyBubble>
     );
   }
 

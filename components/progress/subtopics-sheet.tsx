@@ -1,16 +1,13 @@
-import { useRouter } from "expo-router";
+import { useRouter, type Href } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
-import { Icon } from "@/components/ui/icon";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { TOPICS } from "@/constants/topics";
-import { useTopicColors } from "@/hooks/use-theme";
+import { TopicBadge } from "@/components/ui/topic-badge";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
 import { getLocalDate } from "@/lib/dates";
@@ -26,33 +23,32 @@ type Props = { topic: TopicProgress; onClose: () => void };
 export function SubtopicsSheet({ topic, onClose }: Props): ReactNode {
   const { translate, language } = useTranslation();
   const router = useRouter();
-  const colors = useTopicColors(topic.topic_key);
   const { data, error, isFetching, refetch } = useGetExploredSubtopicsQuery(
     topic.topic_key,
   );
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
 
-  function openLesson(lessonId: string): void {
+  function openScreen(path: Href): void {
     onClose();
-    router.push(`/lessons/${lessonId}`);
+    router.push(path);
   }
 
   return (
     <Sheet
       title={translate(`topics.${topic.topic_key}`)}
       onClose={onClose}
-      leading={
-        <View
-          className="h-12 w-12 items-center justify-center rounded-full"
-          style={{ backgroundColor: colors.tint }}
-        >
-          <Icon name={TOPICS[topic.topic_key].icon} size={24} customColor={colors.text} />
-        </View>
-      }
+      leading={<TopicBadge topicKey={topic.topic_key} />}
     >
       <Text color="muted-foreground">
         {translate("progress.subtopicsExplored", { count: topic.subtopic_count })}
       </Text>
+      <Button
+        label={translate("library.openTopic")}
+        icon="library"
+        variant="tinted"
+        isCompact
+        onPress={() => openScreen(`/library?topic=${topic.topic_key}`)}
+      />
       {data && (
         <RowGroup>
           {data.subtopics.slice(0, shownCount).map((entry) => (
@@ -68,7 +64,7 @@ export function SubtopicsSheet({ topic, onClose }: Props): ReactNode {
                   year: "numeric",
                 },
               )}
-              onPress={() => openLesson(entry.lesson_id)}
+              onPress={() => openScreen(`/lessons/${entry.lesson_id}`)}
             />
           ))}
         </RowGroup>

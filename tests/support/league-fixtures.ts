@@ -45,6 +45,7 @@ export function buildProgress(
 ) {
   return {
     best_streak: 21,
+    retained_fact_count: 14,
     lesson_count: lessonCounts.reduce((total, count) => total + count, 0),
     weeks: weekCounts.map((lesson_count, index) => ({
       week_start: addLocalDays("2027-01-18", 7 * index),
