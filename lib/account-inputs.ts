@@ -1,5 +1,7 @@
 /** Quick checks of typed input. The server repeats each one and has the last word. */
 
+import { isolateText } from "@/lib/bidi";
+
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
@@ -7,6 +9,11 @@ export const MAX_PASSWORD_LENGTH = 128;
 /** Also removes the directional marks that right-to-left keyboards insert. */
 export function normalizeEmail(text: string): string {
   return text.replace(/[\u200e\u200f]/g, "").trim();
+}
+
+/** For display: isolates its direction, and lets a long address wrap before the "@". */
+export function formatEmail(email: string): string {
+  return isolateText(email.replace("@", "\u200b@"));
 }
 
 export function isPlausibleEmail(email: string): boolean {

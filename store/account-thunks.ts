@@ -1,10 +1,15 @@
 /** Each thunk rejects with an `ApiError`. None leaves a password or token in the API cache. */
 import { isPlausibleEmail, isValidPassword, normalizeEmail } from "@/lib/account-inputs";
-import type { ApiError, ApiErrorCode } from "@/lib/api-error";
+import { getErrorCode, type ApiError, type ApiErrorCode } from "@/lib/api-error";
 import { getDeviceTimeZone } from "@/lib/dates";
 import type { IdentityProvider } from "@/services/identity-provider";
-import type { AppThunk, RootState } from "@/store";
-import { generatedApi, type Language, type ProofResponse } from "@/store/api/generated";
+import type { AppThunk } from "@/store";
+import {
+  generatedApi,
+  type Language,
+  type ProofResponse,
+  type SessionResponse,
+} from "@/store/api/generated";
 import { forgetDeletedAccount, startSession } from "@/store/session-thunks";
 import {
   accountDeleted,
@@ -12,6 +17,7 @@ import {
   emailProven,
   type CodePurpose,
 } from "@/store/slices/account";
+import { textSizeChosen } from "@/store/slices/preferences";
 
 const { endpoints } = generatedApi;
 const UNTRACKED = { track: false };
@@ -35,25 +41,46 @@ function parsePassword(password: string): string {
   return password;
 }
 
-function selectAccountDefaults(state: RootState): {
-  language: Language;
-  timezone: string;
-} {
-  return { language: state.preferences.language, timezone: getDeviceTimeZone() };
+type AccountDefaults = { language: Language; timezone: string };
+
+/** Makes a call that can create an account. A zone that the server lacks must not block it. */
+function sendWithAccountDefaults<Response>(
+  sendRequest: (defaults: AccountDefaults) => { unwrap(): Promise<Response> },
+): AppThunk<Promise<Response>> {
+  return (_dispatch, getState) => {
+    const { language } = getState().preferences;
+    const sendInZone = (timezone: string) => sendRequest({ language, timezone }).unwrap();
+    return sendInZone(getDeviceTimeZone()).catch((error: unknown) => {
+      if (getErrorCode(error) === "invalid_timezone") {
+        return sendInZone("UTC");
+      }
+      throw error;
+    });
+  };
+}
+
+/** An account that is not set up yet takes the phone's text size instead of resetting it. */
+function enterAccount(session: SessionResponse): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    if (session.user.topic_keys.length === 0) {
+      dispatch(textSizeChosen(getState().preferences.textSize));
+    }
+    return dispatch(startSession(session));
+  };
 }
 
 export function signUpWithPassword(
   email: string,
   password: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const body = {
-      email: parseEmail(email),
-      password: parsePassword(password),
-      ...selectAccountDefaults(getState()),
-    };
-    const session = await dispatch(endpoints.signUp.initiate(body, UNTRACKED)).unwrap();
-    await dispatch(startSession(session));
+  return async (dispatch) => {
+    const body = { email: parseEmail(email), password: parsePassword(password) };
+    const session = await dispatch(
+      sendWithAccountDefaults((defaults) =>
+        dispatch(endpoints.signUp.initiate({ ...body, ...defaults }, UNTRACKED)),
+      ),
+    );
+    await dispatch(enterAccount(session));
   };
 }
 
@@ -64,7 +91,7 @@ export function signInWithPassword(
   return async (dispatch) => {
     const body = { email: parseEmail(email), password: parsePassword(password) };
     const session = await dispatch(endpoints.signIn.initiate(body, UNTRACKED)).unwrap();
-    await dispatch(startSession(session));
+    await dispatch(enterAccount(session));
   };
 }
 
@@ -79,32 +106,37 @@ export function requestCode(
   };
 }
 
-function acceptProof(proof: ProofResponse): AppThunk<Promise<void>> {
+function submitProof(
+  sendRequest: (defaults: AccountDefaults) => { unwrap(): Promise<ProofResponse> },
+): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(startSession(proof));
+    const proof = await dispatch(sendWithAccountDefaults(sendRequest));
+    await dispatch(enterAccount(proof));
     dispatch(emailProven({ wereCredentialsRemoved: proof.were_credentials_removed }));
   };
 }
 
 export function verifyCode(email: string, code: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const body = { email, code, ...selectAccountDefaults(getState()) };
-    const proof = await dispatch(endpoints.verifyCode.initiate(body, UNTRACKED)).unwrap();
-    await dispatch(acceptProof(proof));
-  };
+  return (dispatch) =>
+    dispatch(
+      submitProof((defaults) =>
+        dispatch(endpoints.verifyCode.initiate({ email, code, ...defaults }, UNTRACKED)),
+      ),
+    );
 }
 
 export function verifyLink(token: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const body = { token, ...selectAccountDefaults(getState()) };
-    const proof = await dispatch(endpoints.verifyLink.initiate(body, UNTRACKED)).unwrap();
-    await dispatch(acceptProof(proof));
-  };
+  return (dispatch) =>
+    dispatch(
+      submitProof((defaults) =>
+        dispatch(endpoints.verifyLink.initiate({ token, ...defaults }, UNTRACKED)),
+      ),
+    );
 }
 
 /** Resolves without signing in if the user closes the provider's sheet. */
 export function signInWithProvider(provider: IdentityProvider): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch) => {
     const credential = await provider.requestCredential().catch(() => {
       throw createLocalError("identity_unavailable");
     });
@@ -116,12 +148,12 @@ export function signInWithProvider(provider: IdentityProvider): AppThunk<Promise
       identity_token: credential.identityToken,
       nonce: credential.nonce,
       authorization_code: credential.authorizationCode,
-      ...selectAccountDefaults(getState()),
     };
-    const proof = await dispatch(
-      endpoints.verifyIdentity.initiate(body, UNTRACKED),
-    ).unwrap();
-    await dispatch(acceptProof(proof));
+    await dispatch(
+      submitProof((defaults) =>
+        dispatch(endpoints.verifyIdentity.initiate({ ...body, ...defaults }, UNTRACKED)),
+      ),
+    );
   };
 }
 

@@ -13,7 +13,7 @@ import { useAsyncAction } from "@/hooks/use-async-action";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useTranslation } from "@/hooks/use-translation";
-import { isolateText } from "@/lib/bidi";
+import { formatEmail } from "@/lib/account-inputs";
 import { deleteAccount } from "@/store/account-thunks";
 
 export default function DeleteAccountScreen(): ReactNode {
@@ -35,21 +35,22 @@ export default function DeleteAccountScreen(): ReactNode {
         <ManageSubscriptionLink />
       </Notice>
       <Button
-        label={translate("settings.deletion.start")}
-        variant="destructive"
-        className="mt-auto"
-        onPress={() => setIsConfirming(true)}
-      />
-      <Button
         label={translate("settings.deletion.keep")}
         variant="secondary"
+        className="mt-auto"
         onPress={goBack}
+      />
+      {/* Last, so that a double tap lands on the sheet's Cancel button. */}
+      <Button
+        label={translate("settings.deletion.start")}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmationSheet
           title={translate("settings.deletion.confirmTitle")}
           message={translate("settings.deletion.confirmMessage", {
-            email: isolateText(email),
+            email: formatEmail(email),
           })}
           confirmLabel={translate("settings.deletion.confirm")}
           isDestructive

@@ -10,7 +10,7 @@ import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useTranslation } from "@/hooks/use-translation";
-import { isolateText } from "@/lib/bidi";
+import { formatEmail } from "@/lib/account-inputs";
 import type { TopicKey } from "@/store/api/generated";
 
 export default function TopicPickerScreen(): ReactNode {
@@ -45,7 +45,7 @@ export default function TopicPickerScreen(): ReactNode {
       />
       <TopicGrid selectedKeys={topicKeys} onChange={setTopicKeys} />
       <Text variant="caption" color="muted-foreground" isCentered className="pt-2">
-        {translate("auth.signedInAs", { email: isolateText(user.email) })}
+        {translate("auth.signedInAs", { email: formatEmail(user.email) })}
       </Text>
       <Button
         label={translate("settings.signOut")}

@@ -11,11 +11,11 @@ import { useAppDispatch } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useFormErrors } from "@/hooks/use-form-errors";
 import { useTranslation } from "@/hooks/use-translation";
-import { CODE_LENGTH, extractCode } from "@/lib/account-inputs";
-import { isolateText } from "@/lib/bidi";
+import { CODE_LENGTH, extractCode, formatEmail } from "@/lib/account-inputs";
 import { requestCode, verifyCode } from "@/store/account-thunks";
 import type { CodePurpose } from "@/store/slices/account";
 
+const CODE_PLACEHOLDER = "·".repeat(CODE_LENGTH);
 const CODE_STYLE = {
   fontFamily: FONT_FAMILIES.bold,
   fontSize: TEXT_VARIANTS.display.fontSize,
@@ -83,12 +83,13 @@ export function CodeForm({
     <>
       <AuthHeading
         title={translate("auth.codeTitle")}
-        message={translate("auth.codeMessage", { email: isolateText(email) })}
+        message={translate("auth.codeMessage", { email: formatEmail(email) })}
       />
       <TextField
         label={translate("auth.code")}
         value={code}
         errorMessage={fieldMessages.code}
+        placeholder={CODE_PLACEHOLDER}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -9,7 +9,7 @@ import { useAsyncAction } from "@/hooks/use-async-action";
 import { useHomePath } from "@/hooks/use-home-path";
 import { useTranslation } from "@/hooks/use-translation";
 import { getErrorCode } from "@/lib/api-error";
-import { isolateText } from "@/lib/bidi";
+import { formatEmail } from "@/lib/account-inputs";
 import { verifyLink } from "@/store/account-thunks";
 import { selectUser } from "@/store/slices/session";
 
@@ -38,7 +38,7 @@ export function LinkResult({ token }: { token: string }): ReactNode {
       <EmptyState
         illustration={<Companion mood="cheer" size={COMPANION_SIZE} />}
         title={translate("auth.linkVerifiedTitle")}
-        message={translate("auth.signedInAs", { email: isolateText(user.email) })}
+        message={translate("auth.signedInAs", { email: formatEmail(user.email) })}
       >
         <Button label={translate("common.continue")} onPress={leaveScreen} />
       </EmptyState>

@@ -17,6 +17,8 @@ function TopicTile({ topicKey, isSelected, onToggle }: TileProps): ReactNode {
   const { colors } = useTheme();
   const topicColors = useTopicColors(topicKey);
   const isRow = useIsSingleColumn();
+  // A row needs its whole width for large text, so the check mark replaces the icon.
+  const icon = isSelected && isRow ? "checkmark-circle" : TOPICS[topicKey].icon;
   const label = translate(`topics.${topicKey}`);
   return (
     <Touchable
@@ -34,16 +36,16 @@ function TopicTile({ topicKey, isSelected, onToggle }: TileProps): ReactNode {
         className="h-11 w-11 items-center justify-center rounded-xl"
         style={{ backgroundColor: isSelected ? colors.background : topicColors.tint }}
       >
-        <Icon name={TOPICS[topicKey].icon} size={24} customColor={topicColors.text} />
+        <Icon name={icon} size={24} customColor={topicColors.text} />
       </View>
       <Text weight="medium" className={isRow ? "flex-1" : ""}>
         {label}
       </Text>
-      <View className={isRow ? "w-7" : "absolute end-3 top-5"}>
-        {isSelected && (
+      {isSelected && !isRow && (
+        <View className="absolute end-3 top-5">
           <Icon name="checkmark-circle" size={28} customColor={topicColors.text} />
-        )}
-      </View>
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -9,23 +9,28 @@ import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
+import { formatEmail } from "@/lib/account-inputs";
 import { isolateText } from "@/lib/bidi";
 
 export function ProfileSection(): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
   const user = useCurrentUser();
+  const hasRoomForAvatar = !useIsSingleColumn();
   const [isEditingName, setIsEditingName] = useState(false);
   return (
     <>
       <RowGroup>
         <View accessible className="flex-row items-center gap-3 p-4">
-          <Avatar userId={user.id} displayName={user.display_name} size={56} />
+          {hasRoomForAvatar && (
+            <Avatar userId={user.id} displayName={user.display_name} size={56} />
+          )}
           <View className="flex-1">
             <Text variant="heading">{isolateText(user.display_name)}</Text>
             <Text variant="caption" color="muted-foreground">
-              {isolateText(user.email)}
+              {formatEmail(user.email)}
             </Text>
           </View>
         </View>

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useTranslation } from "@/hooks/use-translation";
-import { isolateText } from "@/lib/bidi";
+import { formatEmail } from "@/lib/account-inputs";
 import { signOut } from "@/store/session-thunks";
 import { selectUnsentAttemptCount } from "@/store/slices/attempts";
 
@@ -19,7 +19,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <ConfirmationSheet
       title={translate("settings.signOutTitle")}
-      message={translate("settings.signOutMessage", { email: isolateText(email) })}
+      message={translate("settings.signOutMessage", { email: formatEmail(email) })}
       confirmLabel={translate("settings.signOutConfirm")}
       isLoading={isRunning}
       onConfirm={runAction}

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import * as v from "valibot";
 
 import { sessionEnded } from "@/store/session-actions";
 import { sessionStarted } from "@/store/slices/session";
@@ -11,6 +12,12 @@ type AccountState = {
   passwordPromptReason: "requested" | "credentials_removed" | null;
   wasDeleted: boolean;
 };
+
+/** Persisted, because the system can end the app while the user reads the mail. */
+export const AccountSchema = v.object({
+  codePurpose: v.picklist(["sign_in", "new_password"]),
+  passwordPromptReason: v.nullable(v.picklist(["requested", "credentials_removed"])),
+});
 
 const initialState: AccountState = {
   codePurpose: "sign_in",
@@ -42,7 +49,9 @@ export const accountSlice = createSlice({
   },
   extraReducers(builder) {
     builder
-      .addCase(sessionEnded, () => initialState)
+      .addCase(sessionEnded, (state) => {
+        state.passwordPromptReason = null;
+      })
       .addCase(sessionStarted, (state) => {
         state.wasDeleted = false;
       });

@@ -142,12 +142,12 @@ describe("Settings", () => {
       were_credentials_removed: false,
     });
 
-    await pressControl("Confirm your e-mail");
+    await pressControl("Confirm your email");
     await typeText("6-digit code", "123456");
 
     expect(phone.api.getRequests("POST /v1/auth/codes")).toHaveLength(1);
     expect(screen.getByLabelText("Change name")).toBeVisible();
-    expect(screen.queryByLabelText("Confirm your e-mail")).toBeNull();
+    expect(screen.queryByLabelText("Confirm your email")).toBeNull();
   });
 
   test("signing out with an unsent attempt warns first", async () => {

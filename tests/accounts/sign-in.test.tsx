@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import * as dates from "@/lib/dates";
+
 import { buildHome, buildUser } from "../support/fixtures";
 import { API_URL, buildErrorResponse, MockResponse } from "../support/mock-api";
 import { renderApp } from "../support/render-app";
@@ -32,15 +34,16 @@ function createGuestPhone(routes = {}) {
 }
 
 async function submitSignUp(phone, password = PASSWORD) {
-  await renderApp(phone, `/password?email=${EMAIL}`);
+  const { store } = await renderApp(phone, `/password?email=${EMAIL}`);
   await typeText("Choose a password", password);
   await pressControl("Create account");
+  return store;
 }
 
 async function submitEmail(phone, email = EMAIL, path = "/sign-up") {
   await renderApp(phone, path);
-  await typeText("E-mail address", email);
-  await pressControl("E-mail me a code");
+  await typeText("Email address", email);
+  await pressControl("Email me a code");
 }
 
 describe("password", () => {
@@ -57,6 +60,34 @@ describe("password", () => {
     });
     expect(phone.token).toBe("token-1");
     expect(screen.getByText(TOPIC_PICKER_TITLE)).toBeVisible();
+  });
+
+  test("a time zone that the server lacks does not block sign-up", async () => {
+    const zoneSpy = jest.spyOn(dates, "getDeviceTimeZone").mockReturnValue("Etc/Unknown");
+    const phone = createGuestPhone({
+      "POST /v1/auth/sign-up": ({ body }) =>
+        body.timezone === "UTC"
+          ? buildProof()
+          : buildErrorResponse(422, "invalid_timezone"),
+    });
+
+    await submitSignUp(phone);
+    zoneSpy.mockRestore();
+
+    expect(
+      phone.api.getRequests("POST /v1/auth/sign-up").map(({ body }) => body.timezone),
+    ).toEqual(["Etc/Unknown", "UTC"]);
+    expect(phone.token).toBe("token-1");
+  });
+
+  test("a new account keeps the text size that the phone already had", async () => {
+    const phone = await createSignedInPhone({ user: buildUser({ text_size: "xl" }) });
+    phone.token = null;
+    phone.api.setRoute("POST /v1/auth/sign-up", buildProof());
+
+    const store = await submitSignUp(phone);
+
+    expect(store.getState().preferences.textSize).toBe("xl");
   });
 
   test("a short password is refused without a request", async () => {
@@ -151,7 +182,7 @@ describe("link", () => {
     const phone = createGuestPhone({ "POST /v1/auth/links/verify": buildProof() });
 
     await renderApp(phone, LINK_PATH);
-    expect(screen.getByText(/signed in as .reader@example\.com/)).toBeVisible();
+    expect(screen.getByText(/signed in as .reader.@example\.com/)).toBeVisible();
     await pressControl("Continue");
 
     expect(phone.api.getRequests("POST /v1/auth/links/verify")).toHaveLength(1);
@@ -173,6 +204,16 @@ describe("link", () => {
     expect(screen.getByText(/for a different account/)).toBeVisible();
   });
 
+  test("a password reset continues when its link relaunches the app", async () => {
+    const phone = createGuestPhone({ "POST /v1/auth/links/verify": buildProof() });
+    await submitEmail(phone, EMAIL, "/forgot-password");
+    screen.unmount();
+
+    await renderApp(phone, LINK_PATH);
+
+    expect(screen.getByLabelText("Save password")).toBeVisible();
+  });
+
   test("an expired link offers a new mail", async () => {
     await renderApp(
       createGuestPhone({
@@ -181,7 +222,7 @@ describe("link", () => {
       LINK_PATH,
     );
 
-    await pressControl("Send a new e-mail");
+    await pressControl("Send a new email");
 
     expect(screen.getByText("Sign up or sign in")).toBeVisible();
   });
@@ -222,10 +263,10 @@ describe("platform sign-in", () => {
     expect(screen.queryByText(/Try again/)).toBeNull();
   });
 
-  test("a failure suggests e-mail instead", async () => {
+  test("a failure suggests email instead", async () => {
     await continueWithApple("failure");
 
-    expect(screen.getByText(/Try again, or use your e-mail/)).toBeVisible();
+    expect(screen.getByText(/Try again, or use your email/)).toBeVisible();
   });
 });
 

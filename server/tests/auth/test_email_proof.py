@@ -32,7 +32,7 @@ async def test_sign_up_sends_a_verification_mail(client, mails):
     response = await sign_up(client)
 
     assert response.json()["user"]["is_email_verified"] is False
-    assert [mail.subject for mail in mails] == [f"Confirm your e-mail for Dayleaf: {mails[0].code}"]
+    assert [mail.subject for mail in mails] == [f"Confirm your email for Dayleaf: {mails[0].code}"]
 
 
 async def test_refused_sign_up_sends_no_mail(client, mails):
