@@ -12,7 +12,7 @@ import {
   ReviewSchema,
   SessionSchema,
 } from "@/store/schemas";
-import { accountSlice } from "@/store/slices/account";
+import { AccountSchema, accountSlice } from "@/store/slices/account";
 import { attemptsSlice } from "@/store/slices/attempts";
 import { cacheSlice } from "@/store/slices/cache";
 import { ChatSchema, chatSlice } from "@/store/slices/chat";
@@ -29,7 +29,7 @@ import { sessionSlice } from "@/store/slices/session";
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
-    account: accountSlice.reducer,
+    account: persistSlice(storage, accountSlice, AccountSchema),
     attempts: attemptsSlice.reducer,
     cache: persistSlice(storage, cacheSlice, CacheSchema),
     chat: persistSlice(storage, chatSlice, ChatSchema),

@@ -4,14 +4,12 @@ import { View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useLinkOpener } from "@/hooks/use-link-opener";
-import { useServices } from "@/hooks/use-services";
 import { useTranslation } from "@/hooks/use-translation";
+import { useWebPageOpener } from "@/hooks/use-web-page-opener";
 
 export function LegalLinks(): ReactNode {
-  const { language, translate } = useTranslation();
-  const { apiUrl } = useServices();
-  const { openLink, failureMessage } = useLinkOpener();
+  const { translate } = useTranslation();
+  const { openWebPage, failureMessage } = useWebPageOpener();
   return (
     <>
       <View className="-mt-2.5 flex-row flex-wrap justify-center">
@@ -20,7 +18,7 @@ export function LegalLinks(): ReactNode {
             key={page}
             role="link"
             accessibilityLabel={translate(`premium.${page}`)}
-            onPress={() => openLink(`${apiUrl}/${page}?lang=${language}`)}
+            onPress={() => openWebPage(page)}
             className="justify-center px-3"
           >
             <Text variant="caption" color="muted-foreground" className="underline">

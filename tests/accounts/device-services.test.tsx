@@ -1,3 +1,5 @@
+import "react-native-gesture-handler/jestSetup";
+
 import { createHash } from "node:crypto";
 
 import DateTimePicker, {
