@@ -12,12 +12,14 @@ import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { TopicChip } from "@/components/ui/topic-chip";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { useTranslation } from "@/hooks/use-translation";
 import { getDirection } from "@/lib/languages";
 import { splitParagraphs } from "@/lib/lesson-text";
 import type { ReadableLesson } from "@/lib/readable-lesson";
 
 export const COVER_HEIGHT = 104;
+const SHORT_COVER_HEIGHT = 64;
 
 type Props = {
   lesson: ReadableLesson;
@@ -42,6 +44,7 @@ export function LessonScreen({
 }: Props): ReactNode {
   const { translate } = useTranslation();
   const { language } = lesson;
+  const coverHeight = useIsShortScreen() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
 
   return (
     <Screen
@@ -63,7 +66,7 @@ export function LessonScreen({
       }
     >
       <View className="-mt-2 overflow-hidden rounded-card">
-        <TopicCover topicKey={lesson.topic_key} height={COVER_HEIGHT} />
+        <TopicCover topicKey={lesson.topic_key} height={coverHeight} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
         <TopicChip topicKey={lesson.topic_key} />
@@ -71,6 +74,10 @@ export function LessonScreen({
           {caption}
         </Text>
       </View>
+      {/* Above the text, so that a listener who never scrolls sees it too. */}
+      {lesson.topic_key === "health" && (
+        <Notice icon="medkit" message={translate("lesson.healthNotice")} />
+      )}
       <ContentDirection direction={getDirection(language)} className="gap-3.5">
         <LessonText
           text={lesson.title}
@@ -82,9 +89,6 @@ export function LessonScreen({
           <LessonText key={index} text={paragraph} language={language} variant="lesson" />
         ))}
       </ContentDirection>
-      {lesson.topic_key === "health" && (
-        <Notice icon="medkit" message={translate("lesson.healthNotice")} />
-      )}
       {closingActions}
     </Screen>
   );

@@ -13,7 +13,11 @@ type Props = Omit<ComponentProps<typeof Text>, "children"> & {
 /** A paragraph in a lesson's language. Render it inside that language's `ContentDirection`. */
 export function LessonText({ text, language, ...textProps }: Props): ReactNode {
   return (
-    <Text accessibilityLanguage={language} {...textProps}>
+    <Text
+      accessibilityLanguage={language}
+      android_hyphenationFrequency="normal"
+      {...textProps}
+    >
       {enforceDirection(text, getDirection(language))}
     </Text>
   );

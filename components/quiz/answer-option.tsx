@@ -65,7 +65,7 @@ export function AnswerOption({
           </Text>
         )}
       </View>
-      <LessonText text={option} language={language} className="flex-1" />
+      <LessonText text={option} language={language} className="min-w-0 flex-1" />
     </Touchable>
   );
 }

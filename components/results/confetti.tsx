@@ -32,7 +32,7 @@ function ConfettiPiece({
 }): ReactNode {
   const side = index % 2 === 0 ? 1 : -1;
   const x = side * (92 + (index / PIECE_COUNT) * 68);
-  const y = Math.sin(index * GOLDEN_ANGLE) * 78;
+  const y = Math.sin(index * GOLDEN_ANGLE) * 56;
   const burstStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [

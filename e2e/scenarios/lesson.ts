@@ -1,3 +1,5 @@
+import germanSample from "@/assets/sample-lesson/de.json";
+
 import { chooseOption, finishQuiz } from "../support/quiz";
 import type { Scenarios } from "../support/scenarios";
 
@@ -68,6 +70,8 @@ export const scenarios: Scenarios = {
     await launchWithLesson(
       { api, app },
       {
+        title: germanSample.title,
+        body: germanSample.body,
         topic_key: "health",
         audio_status: "failed",
         audio_url: null,
@@ -75,7 +79,6 @@ export const scenarios: Scenarios = {
         questions: [LONG_QUESTION, LONG_QUESTION, LONG_QUESTION],
       },
     );
-    await app.getText("lesson.healthNotice").scrollIntoViewIfNeeded();
     await capture("lesson-audio-unavailable");
 
     await app.getButton("lesson.takeQuiz").click();
