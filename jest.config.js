@@ -16,7 +16,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, the first test that renders the app transforms every route.
+  testTimeout: 120_000,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
