@@ -49,13 +49,15 @@ export const chatSlice = createSlice({
   extraReducers(builder) {
     builder
       .addCase(sessionEnded, () => initialState)
+      .addMatcher(askQuestion.matchPending, (state) => {
+        state.declinedExchange = null;
+      })
       .addMatcher(askQuestion.matchFulfilled, (state, { payload: reply, meta }) => {
         const { lessonId, chatQuestionRequest } = meta.arg.originalArgs;
         delete state.draftsByLessonId[lessonId];
-        state.declinedExchange =
-          reply.category === "lesson"
-            ? null
-            : { questionText: chatQuestionRequest.text, reply };
+        if (reply.category !== "lesson") {
+          state.declinedExchange = { questionText: chatQuestionRequest.text, reply };
+        }
       })
       // A draft that is in the history was answered, although the response was lost.
       .addMatcher(getChat.matchFulfilled, (state, { payload, meta }) => {
@@ -63,7 +65,6 @@ export const chatSlice = createSlice({
         const draftId = state.draftsByLessonId[lessonId]?.id;
         if (payload.messages.some(({ id }) => id === draftId)) {
           delete state.draftsByLessonId[lessonId];
-          state.declinedExchange = null;
         }
       });
   },
