@@ -54,7 +54,7 @@ test("a chosen topic is sent with the request", async () => {
   const phone = await createPremiumPhone();
   await renderApp(phone);
 
-  await pressButton("Choose its topic");
+  await pressButton("Choose a topic");
   await pressButton("Space");
 
   expect(phone.api.getRequests(POST_EXTRA)).toMatchObject([
