@@ -2,7 +2,6 @@ import { usePathname } from "expo-router";
 import { Fragment, useState, type ComponentType, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
-
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";

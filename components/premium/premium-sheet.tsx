@@ -11,27 +11,19 @@ import { ErrorState } from "@/components/ui/error-state";
 import { SheetSurface } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useAppSelector } from "@/hooks/redux";
 import { useTranslation } from "@/hooks/use-translation";
+import type { PremiumStatusResponse } from "@/store/api/generated";
 import { premiumApi } from "@/store/api/premium";
+import { selectIsPremium } from "@/store/home-selectors";
 
 type Props = { onClose: () => void };
 
-function PremiumContent({ onClose }: Props): ReactNode {
+function PremiumContent({
+  status,
+  onClose,
+}: Props & { status: PremiumStatusResponse }): ReactNode {
   const { translate } = useTranslation();
-  const {
-    data: status,
-    error,
-    isFetching,
-    refetch,
-  } = premiumApi.useGetPremiumStatusQuery(undefined, { refetchOnMountOrArgChange: true });
-
-  if (!status) {
-    return error ? (
-      <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
-    ) : (
-      <Skeleton heights={[98, 100, 70, 70, 36, 56, 48]} />
-    );
-  }
   if (!status.subscription) {
     return <Paywall status={status} />;
   }
@@ -50,13 +42,32 @@ function PremiumContent({ onClose }: Props): ReactNode {
 
 export function PremiumSheet({ onClose }: Props): ReactNode {
   const { translate } = useTranslation();
+  const {
+    data: status,
+    error,
+    isFetching,
+    refetch,
+  } = premiumApi.useGetPremiumStatusQuery(undefined, { refetchOnMountOrArgChange: true });
+  const isPremiumOnHome = useAppSelector(selectIsPremium);
+  const isPremium = status ? status.subscription !== null : isPremiumOnHome;
+  const hasProblem = status
+    ? status.subscription?.renewal_status === "payment_failed"
+    : !!error;
   return (
     <SheetSurface
+      // A purchase reopens the sheet, so that its confirmation is not scrolled out of view.
+      key={String(isPremium)}
       title={translate("premium.title")}
-      leading={<Companion mood="cheer" size={72} />}
+      leading={<Companion mood={hasProblem ? "idle" : "cheer"} size={72} />}
       onClose={onClose}
     >
-      <PremiumContent onClose={onClose} />
+      {status ? (
+        <PremiumContent status={status} onClose={onClose} />
+      ) : error ? (
+        <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
+      ) : (
+        <Skeleton heights={[98, 100, 70, 70, 36, 56, 48]} />
+      )}
       <LegalLinks />
     </SheetSurface>
   );
