@@ -94,6 +94,7 @@ class Lesson(Base):
             postgresql_include=["topic_key", "search_text"],
             postgresql_where=IS_LISTED,
         ),
+        Index("ix_lessons_withdrawn", "user_id", postgresql_where=text("withdrawn_at IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -12,12 +12,13 @@ from dayleaf.review.models import ReviewItem
 from dayleaf.review.rules import DAILY_QUESTION_COUNT
 from dayleaf.review.schemas import ReviewQuestion, ReviewResponse
 
-# Takes the parameter `user_id`.
+USER_ID = bindparam("user_id", type_=Uuid)
+
 SELECT_QUESTIONS = (
     select(QuizQuestion.__table__, Lesson.title.label("lesson_title"), Lesson.language)
     .join_from(ReviewItem, QuizQuestion)
     .join(Lesson, Lesson.id == QuizQuestion.lesson_id)
-    .where(ReviewItem.user_id == bindparam("user_id", type_=Uuid), Lesson.withdrawn_at.is_(None))
+    .where(ReviewItem.user_id == USER_ID, Lesson.withdrawn_at.is_(None))
 )
 
 # After westward travel an answer can be dated later than today.
@@ -39,9 +40,20 @@ SELECT_DUE = (
     .limit(DAILY_QUESTION_COUNT)
 )
 
+WITHDRAWN_QUESTION_IDS = (
+    select(QuizQuestion.id)
+    .join(Lesson)
+    .where(Lesson.user_id == USER_ID, Lesson.withdrawn_at.is_not(None))
+)
 RETAINED_FACT_COUNT = (
-    SELECT_QUESTIONS.with_only_columns(func.count())
-    .where(~ReviewItem.is_missed, ReviewItem.correct_count > 0)
+    select(func.count())
+    .where(
+        ReviewItem.user_id == USER_ID,
+        # Implied by `correct_count`, but it lets the count use the index.
+        ~ReviewItem.is_missed,
+        ReviewItem.correct_count > 0,
+        ReviewItem.question_id.not_in(WITHDRAWN_QUESTION_IDS),
+    )
     .scalar_subquery()
 )
 

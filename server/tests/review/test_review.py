@@ -2,8 +2,9 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
+from dayleaf.lessons.models import Lesson
 from dayleaf.review.models import ReviewItem
 
 CORRECT, WRONG = 0, 1
@@ -163,6 +164,14 @@ async def test_fact_is_retained_while_its_latest_review_was_correct(due_question
         clock.advance(timedelta(days=3))
 
     assert counts == [1, 0]
+
+
+async def test_fact_of_a_withdrawn_lesson_is_not_retained(due_question, review, database, clock):
+    await review.answer_next(CORRECT)
+
+    await database.execute(update(Lesson).values(withdrawn_at=clock.get_current_time()))
+
+    assert (await review.get_json("/v1/progress"))["retained_fact_count"] == 0
 
 
 async def test_refuses_another_users_question(due_question, review, client, create_account):
