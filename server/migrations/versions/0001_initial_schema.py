@@ -448,6 +448,13 @@ def upgrade() -> None:
         op.f("ix_lessons_user_id_local_date"), "lessons", ["user_id", "local_date"], unique=False
     )
     op.create_index(
+        "ix_lessons_withdrawn",
+        "lessons",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("withdrawn_at IS NOT NULL"),
+    )
+    op.create_index(
         "uq_lessons_current_daily",
         "lessons",
         ["user_id", "local_date"],
@@ -811,6 +818,11 @@ def downgrade() -> None:
         "uq_lessons_current_daily",
         table_name="lessons",
         postgresql_where=sa.text("kind = 'daily' AND superseded_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_lessons_withdrawn",
+        table_name="lessons",
+        postgresql_where=sa.text("withdrawn_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_lessons_user_id_local_date"), table_name="lessons")
     op.drop_index(
