@@ -11,6 +11,6 @@ config.resolver.assetExts.push("wasm");
 module.exports = withNativeWind(config, {
   input: path.join(repositoryDirectory, "global.css"),
   configPath: path.join(repositoryDirectory, "tailwind.config.ts"),
-  typescriptEnvPath: path.join(__dirname, "nativewind-env.d.ts"),
+  disableTypeScriptGeneration: true,
   inlineRem: 16,
 });
