@@ -3,6 +3,13 @@ body .text-left {
   text-align: start;
 }
 
+/* On a phone, text in a row shrinks only when told to, and then below its longest word. */
+:where(.text-left, .text-center) {
+  min-width: 0;
+  max-width: 100%;
+  flex-shrink: 0;
+}
+
 /* A phone draws no focus ring around a text input. */
 input:focus,
 textarea:focus {
