@@ -1,7 +1,9 @@
+import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
 import { ReviewSession } from "@/components/review/review-session";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
@@ -14,6 +16,7 @@ import { selectTodaysReview } from "@/store/review-selectors";
 
 export default function ReviewScreen(): ReactNode {
   const { translate } = useTranslation();
+  const router = useRouter();
   const { error, isFetching, refetch } = useGetReviewQuery();
   const todaysReview = useAppSelector(selectTodaysReview);
   // Fixed once loaded, so that neither a refetch nor midnight replaces a question on screen.
@@ -32,7 +35,12 @@ export default function ReviewScreen(): ReactNode {
           illustration={<Companion mood="sleep" size={136} />}
           title={translate("review.emptyTitle")}
           message={translate("review.emptyMessage")}
-        />
+        >
+          <Button
+            label={translate("common.backToHome")}
+            onPress={() => router.dismissTo("/")}
+          />
+        </EmptyState>
       )}
       {!review && error && (
         <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />

@@ -30,7 +30,7 @@ const darkColors: Record<ColorName, string> = {
   foreground: "#FAFAF9",
   "muted-foreground": "#D6D3D1",
   muted: "#292524",
-  "card-muted": "#44403C",
+  "card-muted": "#3A3633",
   border: "#44403C",
   outline: "#8C857F",
   primary: "#4ADE80",

@@ -4,6 +4,7 @@ import { MAX_TEXT_SCALE, TEXT_SIZE_SCALES } from "@/constants/typography";
 import { useAppSelector } from "@/hooks/redux";
 
 const MIN_SCALED_WIDTH_FOR_COLUMNS = 340;
+const MIN_SCALED_WIDTH_FOR_ICONS = 230;
 
 /** Returns the larger of the app's and the system's text scale. */
 export function useTextScale(): number {
@@ -15,4 +16,9 @@ export function useTextScale(): number {
 /** Returns true when the screen is too narrow, at this text scale, for side-by-side text. */
 export function useIsSingleColumn(): boolean {
   return useWindowDimensions().width / useTextScale() < MIN_SCALED_WIDTH_FOR_COLUMNS;
+}
+
+/** Returns true when a line is so short, at this text scale, that text needs all of it. */
+export function useIsNarrowLine(): boolean {
+  return useWindowDimensions().width / useTextScale() < MIN_SCALED_WIDTH_FOR_ICONS;
 }

@@ -13,7 +13,7 @@ import type { Language } from "@/store/api/generated";
 export function QuestionBubble({ text }: { text: string }): ReactNode {
   const { translate } = useTranslation();
   return (
-    <View className="max-w-[85%] self-end rounded-card rounded-ee-md bg-primary px-4 py-3">
+    <View className="max-w-[92%] self-end rounded-card rounded-ee-md bg-primary px-4 py-3">
       <Text
         color="on-primary"
         selectable

@@ -11,6 +11,9 @@ import {
 import { useTranslation } from "@/hooks/use-translation";
 import { formatTimeLeft } from "@/lib/time-left";
 
+/** Keeps the first ranks in view under the header. */
+const MAX_SUBTITLE_SCALE = 1.3;
+
 type Props = { tier: number; userRank: number | undefined; minutesLeft: number };
 
 export function LeagueHeader({ tier, userRank, minutesLeft }: Props): ReactNode {
@@ -30,10 +33,10 @@ export function LeagueHeader({ tier, userRank, minutesLeft }: Props): ReactNode 
         <Text variant="title" role="heading" isCentered>
           {translate(`league.names.${getLeagueTier(tier).key}`)}
         </Text>
-        <Text color="muted-foreground" isCentered>
+        <Text color="muted-foreground" maxScale={MAX_SUBTITLE_SCALE} isCentered>
           {userRank ? `${translate("league.rank", { rank: userRank })} · ${goal}` : goal}
         </Text>
-        <Text color="streak" weight="medium" isCentered>
+        <Text color="streak" weight="medium" maxScale={MAX_SUBTITLE_SCALE} isCentered>
           {deadline}
         </Text>
       </View>

@@ -2,11 +2,29 @@ import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { RadioOption } from "@/components/ui/radio-option";
 import { Sheet } from "@/components/ui/sheet";
-import { TOPIC_KEYS } from "@/constants/topics";
+import { Text } from "@/components/ui/text";
+import { TOPIC_KEYS, TOPICS } from "@/constants/topics";
+import { useIsNarrowLine } from "@/hooks/use-text-scale";
+import { useTopicColors } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 import type { TopicKey } from "@/store/api/generated";
+
+function TopicLabel({ topicKey }: { topicKey: TopicKey }): ReactNode {
+  const { translate } = useTranslation();
+  const colors = useTopicColors(topicKey);
+  const isNarrowLine = useIsNarrowLine();
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text weight="medium" className="flex-1">
+        {translate(`topics.${topicKey}`)}
+      </Text>
+      {!isNarrowLine && <Icon name={TOPICS[topicKey].icon} customColor={colors.text} />}
+    </View>
+  );
+}
 
 type Props = {
   /** Undefined stands for all topics. */
@@ -55,7 +73,9 @@ export function TopicFilter({ topicKey, onChange }: Props): ReactNode {
                 label={getLabel(key)}
                 isSelected={key === topicKey}
                 onSelect={() => selectTopic(key)}
-              />
+              >
+                {key && <TopicLabel topicKey={key} />}
+              </RadioOption>
             ))}
           </View>
         </Sheet>

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { TOPICS } from "@/constants/topics";
 import { MAX_COUNT_SCALE, type LabelledBubble } from "@/hooks/use-map-bubbles";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTopicColors } from "@/hooks/use-theme";
 import { DOT_RADIUS, type Bubble } from "@/lib/curiosity-map";
 
@@ -101,11 +102,12 @@ type LegendProps = { bubble: LabelledBubble; onPress: () => void };
 /** Names a bubble that is too small for its name. */
 export function LegendButton({ bubble, onPress }: LegendProps): ReactNode {
   const { text: color, tint } = useTopicColors(bubble.topic.topic_key);
+  const widthClassName = useIsSingleColumn() ? "w-full" : "min-w-[48%] grow";
   return (
     <Touchable
       accessibilityLabel={bubble.accessibilityLabel}
       onPress={onPress}
-      className="max-w-full grow flex-row items-center gap-2 rounded-option px-3 py-1.5"
+      className={`flex-row items-center gap-1.5 rounded-option px-2.5 py-1.5 ${widthClassName}`}
       style={{ backgroundColor: tint }}
     >
       <Icon name={TOPICS[bubble.topic.topic_key].icon} size={18} customColor={color} />

@@ -8,6 +8,7 @@ import { TOPICS } from "@/constants/topics";
 // The topics' light text colours all carry white text at 4.5:1, in either theme.
 const BACKGROUND_COLORS = Object.values(TOPICS).map((topic) => topic.light.text);
 const INITIAL_COLOR = COLORS.light["on-primary"];
+const MIN_SIZE_FOR_LARGE_INITIAL = 56;
 
 function pickBackgroundColor(userId: string): string | undefined {
   const checksum = [...userId].reduce(
@@ -33,7 +34,12 @@ export function Avatar({ userId, displayName, size = 44 }: Props): ReactNode {
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: pickBackgroundColor(userId) }}
     >
-      <Text variant="button" maxScale={1} isCentered style={{ color: INITIAL_COLOR }}>
+      <Text
+        variant={size < MIN_SIZE_FOR_LARGE_INITIAL ? "button" : "heading"}
+        maxScale={1}
+        isCentered
+        style={{ color: INITIAL_COLOR }}
+      >
         {getInitial(displayName)}
       </Text>
     </View>

@@ -5,7 +5,11 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ColorName } from "@/constants/theme";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/hooks/use-theme";
+
+const ICON_SIZE = 20;
+const MAX_ICON_SIZE = 26;
 
 type Appearance = { className: string; color: ColorName };
 
@@ -50,8 +54,9 @@ export function Button({
   className = "",
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const iconSize = Math.min(ICON_SIZE * useTextScale(), MAX_ICON_SIZE);
   const appearance = isDisabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
-  const sizeClassName = isCompact ? "px-4 py-2" : "min-h-14 px-5 py-3";
+  const sizeClassName = isCompact ? "px-4 py-2" : "min-h-14 px-4 py-3";
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -61,7 +66,9 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-sheet ${sizeClassName} ${appearance.className} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[appearance.color]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={appearance.color} />}
+      {icon && !isLoading && (
+        <Icon name={icon} size={iconSize} color={appearance.color} />
+      )}
       <Text
         variant={isCompact ? "body" : "button"}
         weight="medium"

@@ -29,7 +29,7 @@ export function EmptyState({ illustration, title, message, children }: Props): R
       <Text color="muted-foreground" isCentered>
         {message}
       </Text>
-      {children && <View className="gap-3 self-stretch pt-2">{children}</View>}
+      {children && <View className="gap-3 self-stretch pt-3">{children}</View>}
     </View>
   );
 }

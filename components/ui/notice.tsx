@@ -5,7 +5,10 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { ColorName } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsNarrowLine, useTextScale } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
+
+const ICON_SIZE = 23;
 
 const APPEARANCES = {
   info: {
@@ -34,12 +37,14 @@ type Props = {
 /** An inline banner. Successes and errors are announced, as they answer an action. */
 export function Notice({ kind = "info", message, icon, children }: Props): ReactNode {
   const appearance = APPEARANCES[kind];
+  const iconSize = ICON_SIZE * useTextScale();
+  const isStacked = useIsNarrowLine();
   useAnnouncement(kind === "success" || kind === "error" ? message : null);
   return (
-    <View className={`gap-2 rounded-option p-3.5 ${appearance.className}`}>
-      <View className="flex-row items-start gap-2.5">
-        <Icon name={icon ?? appearance.icon} size={24} color={appearance.color} />
-        <Text className="flex-1">{message}</Text>
+    <View className={`gap-3 rounded-option p-3.5 ${appearance.className}`}>
+      <View className={`items-start ${isStacked ? "gap-1" : "flex-row gap-2.5"}`}>
+        <Icon name={icon ?? appearance.icon} size={iconSize} color={appearance.color} />
+        <Text className={isStacked ? "" : "flex-1"}>{message}</Text>
       </View>
       {children}
     </View>

@@ -10,7 +10,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from "@/constants/typography";
-import { useTextScale } from "@/hooks/use-text-scale";
+import { useIsNarrowLine, useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/hooks/use-theme";
 
 type Props = TextProps & {
@@ -34,7 +34,10 @@ export function Text({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const writingDirection = useDirection();
-  const fontSize = TEXT_VARIANTS[variant].fontSize * Math.min(useTextScale(), maxScale);
+  const { narrowLineMaxScale = maxScale } = TEXT_VARIANTS[variant];
+  const lineMaxScale = useIsNarrowLine() ? narrowLineMaxScale : maxScale;
+  const scale = Math.min(useTextScale(), maxScale, lineMaxScale);
+  const fontSize = TEXT_VARIANTS[variant].fontSize * scale;
   return (
     <NativeText
       // `useTextScale` already includes the system's scale.

@@ -15,3 +15,9 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* On a phone, a multiline input starts as one line and grows with its text. */
+textarea {
+  field-sizing: content;
+  align-content: center;
+}

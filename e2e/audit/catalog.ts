@@ -18,12 +18,14 @@ function createMessagePattern(message: string) {
 
 /** Tells the app's own text in one language from lessons, names and untranslated text. */
 export class Catalog {
+  private readonly messages: string[];
   private readonly patterns: RegExp[];
   private readonly words: Set<string>;
   private readonly englishOnlyMessages: Set<string>;
 
   constructor(language: Language) {
     const messages = listMessages(translations[language]);
+    this.messages = messages;
     this.patterns = messages.map(createMessagePattern);
     this.words = new Set(messages.join(" ").match(/[\p{L}\p{N}]+/gu));
     this.englishOnlyMessages = new Set(
@@ -31,9 +33,15 @@ export class Catalog {
     );
   }
 
-  /** Returns true when `content` is a translation, and `word` is no value inserted in it. */
+  /** Returns true when `word` reached `content` from a translation, not a lesson or name. */
   isTranslatedWord(word: string, content: string) {
-    return this.words.has(word) && this.patterns.some((pattern) => pattern.test(content));
+    const isInSentence = (message: string) =>
+      message.includes(" ") && message.includes(word) && content.includes(message);
+    return (
+      this.words.has(word) &&
+      (this.patterns.some((pattern) => pattern.test(content)) ||
+        this.messages.some(isInSentence))
+    );
   }
 
   isUntranslated(content: string) {
