@@ -44,7 +44,7 @@ export function RankingRow({ entry, isCurrentUser, onPress }: RowProps): ReactNo
     translate("common.points", { count }),
     ...(rank_zone === "safe" ? [] : [translate(`league.zones.${rank_zone}`)]),
   ].join(", ");
-  const className = `mx-3 flex-row items-center gap-2.5 rounded-option border py-1.5 pe-3 ps-1.5 ${isCurrentUser ? "border-primary bg-primary-tint" : "border-background"}`;
+  const className = `mx-3 flex-row items-center rounded-option border py-1.5 ${isSingleColumn ? "gap-2 px-1" : "gap-2.5 pe-3 ps-1.5"} ${isCurrentUser ? "border-primary bg-primary-tint" : "border-background"}`;
 
   const content = (
     <>
@@ -57,7 +57,11 @@ export function RankingRow({ entry, isCurrentUser, onPress }: RowProps): ReactNo
       >
         {formatNumber(rank, language)}
       </Text>
-      <Avatar userId={entry.user_id} displayName={entry.display_name} size={42} />
+      <Avatar
+        userId={entry.user_id}
+        displayName={entry.display_name}
+        size={isSingleColumn ? 34 : 42}
+      />
       <View className={`flex-1 ${isSingleColumn ? "" : "flex-row items-center gap-2"}`}>
         <Text weight="medium" className={isSingleColumn ? "" : "flex-1"}>
           {name}

@@ -15,6 +15,10 @@ async function reloadProgress(app) {
   await app.openTab("progress");
 }
 
+function scrollToMap(app) {
+  return app.getText("progress.mapTitle").evaluate((title) => title.scrollIntoView());
+}
+
 export const scenarios: Scenarios = {
   async history({ api, app, capture }) {
     const account = await api.signInAs("free");
@@ -26,7 +30,7 @@ export const scenarios: Scenarios = {
     await bubble.waitFor();
     await capture("progress");
 
-    await app.getText("progress.mapHint").scrollIntoViewIfNeeded();
+    await scrollToMap(app);
     await capture("progress-map");
 
     await bubble.click();
@@ -51,7 +55,7 @@ export const scenarios: Scenarios = {
         count: progress.topics[0].lesson_count,
       });
       await app.page.getByRole("button", { name: lessons }).first().waitFor();
-      await app.getText("progress.mapHint").scrollIntoViewIfNeeded();
+      await scrollToMap(app);
       await capture(`progress-${name}`);
     }
   },
