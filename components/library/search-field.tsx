@@ -16,7 +16,7 @@ export function SearchField({ value, onChange }: Props): ReactNode {
     <TextField
       label={translate("library.search")}
       isLabelHidden
-      placeholder={translate("library.search")}
+      placeholder={translate("library.searchPlaceholder")}
       value={value}
       onChangeText={onChange}
       maxLength={MAX_SEARCH_LENGTH}
