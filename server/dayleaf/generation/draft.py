@@ -3,13 +3,16 @@
 import random
 import re
 import unicodedata
-from typing import Annotated
+from itertools import permutations
+from typing import Annotated, Any
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 
 OPTION_COUNT = 4
 PARAGRAPH_SEPARATOR = "\n\n"
 SUBTOPIC_KEY_PATTERN = r"^[a-z0-9]+(_[a-z0-9]+)*$"
+
+_OPTION_ORDERS = list(permutations(range(OPTION_COUNT)))
 
 
 def normalize_line(text: str) -> str:
@@ -50,11 +53,10 @@ class LessonDraft(BaseModel):
     questions: list[QuestionDraft] = Field(min_length=3, max_length=5)
 
 
-def shuffle_options(question: QuestionDraft) -> QuestionDraft:
-    order = random.sample(range(OPTION_COUNT), OPTION_COUNT)
-    return question.model_copy(
-        update={
-            "options": [question.options[index] for index in order],
-            "correct_index": order.index(question.correct_index),
-        }
-    )
+def shuffle_options(question: dict[str, Any]) -> dict[str, Any]:
+    """Return a serialized `QuestionDraft` with its options in random order."""
+    order = random.choice(_OPTION_ORDERS)
+    return question | {
+        "options": [question["options"][index] for index in order],
+        "correct_index": order.index(question["correct_index"]),
+    }

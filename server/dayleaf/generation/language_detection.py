@@ -25,8 +25,8 @@ _MINIMUM_FUNCTION_WORD_SHARE = 0.12
 
 def measure_script_share(text: str, script: str) -> float:
     """Return the share of the letters in `text` that belong to the Unicode `script`."""
-    letters = regex.findall(r"\p{L}", text)
-    script_letters = regex.findall(rf"\p{{Script={script}}}", "".join(letters))
+    letters = "".join(filter(str.isalpha, text))
+    script_letters = "".join(regex.findall(rf"\p{{Script={script}}}+", letters))
     return len(script_letters) / len(letters) if letters else 0.0
 
 

@@ -117,10 +117,12 @@ class LessonGenerator:
     async def _verify_answer_key(self, lesson: GeneratedLesson) -> None:
         """A call of its own, because moderation reads the explanations, which reveal the key."""
         # Models favour the first position, both when writing and when answering.
-        questions = [shuffle_options(question) for question in lesson.questions]
+        questions = [shuffle_options(question.model_dump()) for question in lesson.questions]
         payload = {
             "body": lesson.body,
-            "questions": [item.model_dump(include={"prompt", "options"}) for item in questions],
+            "questions": [
+                {"prompt": item["prompt"], "options": item["options"]} for item in questions
+            ],
         }
         reply = await self.model.complete_json(
             _build_messages("answer_quiz", payload),
@@ -129,7 +131,7 @@ class LessonGenerator:
             temperature=0,
             timeout_seconds=self.timeout_seconds,
         )
-        expected = [question.correct_index for question in questions]
+        expected = [question["correct_index"] for question in questions]
         if reply.answers != expected:
             message = f"the review answered {reply.answers}, the key is {expected}"
             raise LessonRejectedError("answer_key", message)

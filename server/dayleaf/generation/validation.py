@@ -54,7 +54,7 @@ class Violation:
 
 def count_words(text: str) -> int:
     """Count whitespace-separated tokens that hold a letter or a digit."""
-    return sum(bool(regex.search(r"[\p{L}\p{N}]", token)) for token in text.split())
+    return sum(any(map(str.isalnum, token)) for token in text.split())
 
 
 def list_schema_violations(error: ValidationError) -> list[Violation]:

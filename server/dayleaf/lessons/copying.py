@@ -4,7 +4,7 @@ import math
 from typing import Any
 from uuid import UUID
 
-from dayleaf.generation.draft import QuestionDraft, shuffle_options
+from dayleaf.generation.draft import shuffle_options
 from dayleaf.lessons.models import LessonContent, LessonStatus
 from dayleaf.lessons.search_text import normalize_search_text
 
@@ -30,9 +30,7 @@ def build_lesson_values(content: LessonContent) -> dict[str, Any]:
 
 def build_question_values(content: LessonContent, lesson_id: UUID) -> list[dict[str, Any]]:
     """Return the `QuizQuestion` rows, each with its options shuffled."""
-    # The questions were validated before the content was stored.
-    questions = (QuestionDraft.model_construct(**fields) for fields in content.questions)
     return [
-        {"lesson_id": lesson_id, "order": order, **shuffle_options(question).model_dump()}
-        for order, question in enumerate(questions)
+        {"lesson_id": lesson_id, "order": order, **shuffle_options(question)}
+        for order, question in enumerate(content.questions)
     ]

@@ -49,7 +49,8 @@ async def create_morning_lessons(context: AppContext) -> None:
             ~exists().where(Lesson.user_id == User.id, Lesson.kind == LessonKind.DAILY, IS_CURRENT),
         )
         async with context.session_factory() as database:
-            statement = select(User.id).where(is_due).order_by(User.id)
+            # A batch of one language loads only that language's contents.
+            statement = select(User.id).where(is_due).order_by(User.language, User.id)
             user_ids = (await database.scalars(statement, {"today": today})).all()
         lesson_count = 0
         for batch in split_batches(user_ids):

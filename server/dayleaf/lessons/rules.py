@@ -1,7 +1,7 @@
 """Topic rotation and content selection, as pure functions of a user's history."""
 
 from collections.abc import Collection, Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -15,12 +15,6 @@ SUBTOPIC_REPEAT_INTERVAL = timedelta(days=91)
 NEVER = datetime.min.replace(tzinfo=UTC)
 
 
-class ServedLesson(NamedTuple):
-    topic_key: TopicKey
-    subtopic_key: str
-    served_at: datetime
-
-
 class ContentCandidate(NamedTuple):
     id: UUID
     topic_key: TopicKey
@@ -31,8 +25,8 @@ class ContentCandidate(NamedTuple):
 class LessonHistory:
     """When a user was last served each topic and subtopic."""
 
-    topic_times: dict[TopicKey, datetime]
-    subtopic_times: dict[str, datetime]
+    topic_times: dict[TopicKey, datetime] = field(default_factory=dict)
+    subtopic_times: dict[str, datetime] = field(default_factory=dict)
 
     def get_topic_time(self, topic_key: TopicKey) -> datetime:
         return self.topic_times.get(topic_key, NEVER)
@@ -40,17 +34,9 @@ class LessonHistory:
     def get_subtopic_time(self, subtopic_key: str) -> datetime:
         return self.subtopic_times.get(subtopic_key, NEVER)
 
-    def add_lesson(self, lesson: ServedLesson) -> None:
-        self.topic_times[lesson.topic_key] = lesson.served_at
-        self.subtopic_times[lesson.subtopic_key] = lesson.served_at
-
-
-def build_history(served_lessons: Iterable[ServedLesson]) -> LessonHistory:
-    ordered_lessons = sorted(served_lessons, key=lambda lesson: lesson.served_at)
-    return LessonHistory(
-        topic_times={lesson.topic_key: lesson.served_at for lesson in ordered_lessons},
-        subtopic_times={lesson.subtopic_key: lesson.served_at for lesson in ordered_lessons},
-    )
+    def add_content(self, content: ContentCandidate, served_at: datetime) -> None:
+        self.topic_times[content.topic_key] = served_at
+        self.subtopic_times[content.subtopic_key] = served_at
 
 
 def choose_topic(topic_keys: Iterable[TopicKey], history: LessonHistory) -> TopicKey:

@@ -4,10 +4,14 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.types import NullType
 
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.languages import Language
@@ -16,8 +20,6 @@ from dayleaf.lessons.queries import IS_SEEN
 from dayleaf.lessons.rules import (
     ContentCandidate,
     LessonHistory,
-    ServedLesson,
-    build_history,
     choose_generated_content,
     choose_stock_content,
 )
@@ -26,13 +28,28 @@ from dayleaf.users.models import TopicChoice
 
 MAX_FAILURE_COUNT = 3
 
+
+def aggregate_history(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
+    """NullType passes on the driver's list without converting each element."""
+    return func.array_agg(aggregate_order_by(column, Lesson.created_at), type_=NullType())
+
+
 ANY_USER_ID = any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 SELECT_TOPIC_CHOICES = select(TopicChoice.user_id, TopicChoice.topic_key).where(
     TopicChoice.user_id == ANY_USER_ID
 )
-SELECT_SERVED_LESSONS = select(
-    Lesson.user_id, Lesson.topic_key, Lesson.subtopic_key, Lesson.created_at
-).where(Lesson.user_id == ANY_USER_ID, IS_SEEN)
+# One row a user with three parallel arrays, oldest lesson first. A row a lesson takes several
+# times as long to decode.
+SELECT_HISTORIES = (
+    select(
+        Lesson.user_id,
+        aggregate_history(Lesson.topic_key),
+        aggregate_history(Lesson.subtopic_key),
+        aggregate_history(Lesson.created_at),
+    )
+    .where(Lesson.user_id == ANY_USER_ID, IS_SEEN)
+    .group_by(Lesson.user_id)
+)
 
 # Oldest first, so that users share contents and the newest ones stay unused as a reserve.
 SELECT_CANDIDATES = (
@@ -58,13 +75,16 @@ async def load_learners(database: AsyncSession, user_ids: Collection[UUID]) -> d
     topic_keys = defaultdict(set)
     for user_id, topic_key in await database.execute(SELECT_TOPIC_CHOICES, parameters):
         topic_keys[user_id].add(topic_key)
-    served_lessons = defaultdict(list)
-    for user_id, *fields in await database.execute(SELECT_SERVED_LESSONS, parameters):
-        served_lessons[user_id].append(ServedLesson._make(fields))
+    histories: dict[UUID, LessonHistory] = defaultdict(LessonHistory)
+    for user_id, topics, subtopics, times in await database.execute(SELECT_HISTORIES, parameters):
+        histories[user_id] = LessonHistory(
+            topic_times=dict(zip(topics, times, strict=True)),
+            subtopic_times=dict(zip(subtopics, times, strict=True)),
+        )
     return {
         user_id: Learner(
             topic_keys=[key for key in TopicKey if key in topic_keys[user_id]],
-            history=build_history(served_lessons[user_id]),
+            history=histories[user_id],
         )
         for user_id in user_ids
     }
@@ -103,9 +123,7 @@ async def select_contents(
         if candidate is not None:
             content_ids[lesson.id] = candidate.id
             # The user may have a second lesson in `lessons`.
-            learner.history.add_lesson(
-                ServedLesson(candidate.topic_key, candidate.subtopic_key, current_time)
-            )
+            learner.history.add_content(candidate, current_time)
     return content_ids
 
 

@@ -1,8 +1,9 @@
 """Keeps the stock contents in the database equal to the catalog's files."""
 
 from collections.abc import Iterable
+from typing import Any
 
-from sqlalchemy import delete, select
+from sqlalchemy import Row, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,14 +13,17 @@ from dayleaf.lessons.content_values import build_content_values
 from dayleaf.lessons.models import ContentSource, LessonContent
 from dayleaf.services import Services
 
+SELECT_STOCK_CONTENTS = select(LessonContent.__table__).where(
+    LessonContent.source == ContentSource.STOCK
+)
+
 
 async def store_stock_contents(context: AppContext) -> None:
     """An edited file gets a new row, so that lessons served earlier never play its new audio."""
     missing = {(item.language, item.topic_key, item.subtopic_key): item for item in load_catalog()}
     async with context.session_factory.begin() as database:
-        stock_contents = select(LessonContent).where(LessonContent.source == ContentSource.STOCK)
         outdated_ids = []
-        for content in await database.scalars(stock_contents):
+        for content in await database.execute(SELECT_STOCK_CONTENTS):
             key = (content.language, content.topic_key, content.subtopic_key)
             if key in missing and has_same_text(content, missing[key]):
                 del missing[key]
@@ -29,7 +33,7 @@ async def store_stock_contents(context: AppContext) -> None:
         await insert_contents(database, context.services, ContentSource.STOCK, missing.values())
 
 
-def has_same_text(content: LessonContent, lesson: StockLesson) -> bool:
+def has_same_text(content: Row[Any], lesson: StockLesson) -> bool:
     return all(getattr(content, name) == value for name, value in lesson.draft.model_dump().items())
 
 

@@ -27,10 +27,10 @@ def write_lesson_file(tmp_path):
     return write
 
 
-def test_every_catalog_file_meets_every_rule():
-    _, errors = check_files(list_catalog_files())
+def test_catalog_is_complete_and_meets_every_rule():
+    lessons, errors = check_files(list_catalog_files())
 
-    assert errors == []
+    assert [*errors, *check_whole_catalog(lessons)] == []
 
 
 def test_longest_option_scores_under_35_percent_in_each_language():

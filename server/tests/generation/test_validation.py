@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from dayleaf.generation.draft import shuffle_options
+from dayleaf.generation.draft import QuestionDraft, shuffle_options
 from dayleaf.generation.language_detection import detect_language
 from dayleaf.generation.validation import count_words, validate_draft
 from dayleaf.languages import Language
@@ -112,7 +112,7 @@ def test_malformed_question_is_rejected(fields):
 def test_shuffling_moves_the_key_with_the_correct_option():
     question = read_sample_draft().questions[0]
 
-    shuffled = [shuffle_options(question) for _ in range(200)]
+    shuffled = [QuestionDraft(**shuffle_options(question.model_dump())) for _ in range(200)]
 
     assert {item.correct_option for item in shuffled} == {question.correct_option}
     assert {item.correct_index for item in shuffled} == {0, 1, 2, 3}

@@ -9,8 +9,7 @@ from dayleaf.lessons.models import Lesson
 from dayleaf.lessons.morning_run import create_morning_lessons
 from dayleaf.lessons.rules import (
     ContentCandidate,
-    ServedLesson,
-    build_history,
+    LessonHistory,
     choose_generated_content,
 )
 from dayleaf.topics import TopicKey
@@ -28,8 +27,7 @@ def settings(model_settings):
 
 
 def build_history_with_rome(days_ago):
-    served_at = CURRENT_TIME - timedelta(days=days_ago)
-    return build_history([ServedLesson(TopicKey.HISTORY, "rome", served_at)])
+    return LessonHistory(subtopic_times={"rome": CURRENT_TIME - timedelta(days=days_ago)})
 
 
 def test_unseen_subtopic_goes_before_a_repeatable_one():
@@ -45,7 +43,13 @@ def test_subtopic_is_repeated_only_after_90_days(days_ago, expected):
     assert choose_generated_content([ROME], history, CURRENT_TIME) == expected
 
 
-async def test_120_days_break_no_topic_or_subtopic_rule(context, database, clock, create_account):
+async def test_120_days_break_no_topic_or_subtopic_rule(
+    context, database, clock, create_account, create_content
+):
+    # Enough for most of the days. The rest are generated, or repeated after 90 days.
+    for topic_key, content_count in zip(TopicKey, [85, 55, 28, 28, 20], strict=False):
+        for _ in range(content_count):
+            await create_content(source="generated", topic_key=topic_key)
     topic_choices = {}
     for topic_count, timezone in [(1, "UTC"), (2, "Europe/Athens"), (4, "Asia/Tokyo"), (5, "UTC")]:
         topic_keys = list(TopicKey)[:topic_count]

@@ -5,8 +5,7 @@ import pytest
 
 from dayleaf.lessons.rules import (
     ContentCandidate,
-    ServedLesson,
-    build_history,
+    LessonHistory,
     choose_stock_content,
 )
 from dayleaf.topics import TopicKey
@@ -19,11 +18,11 @@ CATALOG = [
 
 
 def simulate_days(topic_keys, day_count):
-    served = []
+    served, history = [], LessonHistory()
     for day in range(day_count):
-        content = choose_stock_content(CATALOG, topic_keys, build_history(served))
-        served_at = datetime(2027, 1, 1, tzinfo=UTC) + timedelta(days=day)
-        served.append(ServedLesson(content.topic_key, content.subtopic_key, served_at))
+        content = choose_stock_content(CATALOG, topic_keys, history)
+        history.add_content(content, datetime(2027, 1, 1, tzinfo=UTC) + timedelta(days=day))
+        served.append(content)
     return served
 
 
@@ -53,3 +52,9 @@ def test_used_up_catalog_repeats_the_least_recently_seen():
     keys = [lesson.subtopic_key for lesson in simulate_days([TopicKey.SPACE], len(CATALOG) + 6)]
 
     assert keys[len(CATALOG) :] == keys[:6]
+
+
+def test_requested_topic_goes_before_the_users_own():
+    content = choose_stock_content(CATALOG, [TopicKey.HISTORY], LessonHistory(), TopicKey.SPACE)
+
+    assert content.topic_key is TopicKey.SPACE
