@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, inspect, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -39,6 +39,16 @@ class Base(DeclarativeBase):
             enum.StrEnum, native_enum=False, length=32, values_callable=list_enum_values
         ),
     }
+
+
+@event.listens_for(Base, "load", propagate=True)
+def create_state_dictionary(instance: Base, _context: object) -> None:
+    """Avoid a segmentation fault in CPython 3.11, by creating the dictionary of the state early.
+
+    It is otherwise created on first use. If that allocation starts a garbage collection which
+    frees `instance`, SQLAlchemy's weakref callback modifies the state in the middle of it.
+    """
+    vars(inspect(instance))
 
 
 def load_metadata() -> MetaData:

@@ -36,9 +36,14 @@ class Job:
 JOBS = [
     Job("create_morning_lessons", timedelta(minutes=1), create_morning_lessons),
     Job("expire_lesson_statuses", timedelta(seconds=2), expire_lesson_statuses),
-    Job("generate_awaited_contents", timedelta(seconds=1), generate_awaited_contents, 4),
+    Job(
+        "generate_awaited_contents",
+        timedelta(seconds=1),
+        generate_awaited_contents,
+        max_concurrent_runs=4,
+    ),
     Job("replenish_contents", timedelta(seconds=15), replenish_contents),
-    Job("narrate_due_contents", timedelta(seconds=1), narrate_due_contents, 2),
+    Job("narrate_due_contents", timedelta(seconds=1), narrate_due_contents, max_concurrent_runs=2),
     Job("clean_up_audio", timedelta(hours=1), clean_up_audio),
     Job("delete_expired_leases", timedelta(hours=6), delete_expired_leases),
     Job("close_finished_weeks", timedelta(minutes=1), close_finished_weeks),
