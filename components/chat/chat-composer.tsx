@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { Notice } from "@/components/ui/notice";
 import { ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -26,9 +25,6 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
   if (chat.remaining_question_count === 0) {
     return (
       <ScreenFooter className="border-t border-border">
-        <Notice
-          message={translate("chat.limitReached", { max: chat.max_question_count })}
-        />
         <Button label={translate("chat.backToLesson")} onPress={goBack} />
       </ScreenFooter>
     );
@@ -43,7 +39,6 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
 
   return (
     <ScreenFooter className="border-t border-border">
-      {!isOnline && <Notice kind="offline" message={translate("chat.offline")} />}
       <TextField
         label={translate("chat.questionLabel")}
         isLabelHidden
@@ -67,7 +62,9 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
       />
       <View className="-mt-1.5 flex-row justify-between gap-3 px-1">
         <Text variant="caption" color="muted-foreground" className="shrink">
-          {translate("chat.questionsLeft", { count: chat.remaining_question_count })}
+          {isOnline
+            ? translate("chat.questionsLeft", { count: chat.remaining_question_count })
+            : translate("common.offlineTitle")}
         </Text>
         <Text
           variant="caption"

@@ -5,7 +5,7 @@ import { Companion } from "@/components/companion/companion";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
-import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -40,18 +40,7 @@ export function ChatConsent(): ReactNode {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
   return (
-    <Screen
-      header={<ScreenHeader title={translate("chat.title")} />}
-      footer={
-        <ScreenFooter>
-          <Button
-            label={translate("chat.agree")}
-            onPress={() => dispatch(consentChanged(true))}
-          />
-          <Button label={translate("chat.notNow")} variant="link" onPress={goBack} />
-        </ScreenFooter>
-      }
-    >
+    <Screen header={<ScreenHeader title={translate("chat.title")} />}>
       <View className="items-center gap-2">
         <Companion mood="wave" size={120} />
         <Text variant="heading" role="heading" isCentered>
@@ -59,6 +48,14 @@ export function ChatConsent(): ReactNode {
         </Text>
       </View>
       <Disclosures />
+      {/* Not in a footer, so that large text is scrolled through before it is agreed to. */}
+      <View className="mt-auto gap-2">
+        <Button
+          label={translate("chat.agree")}
+          onPress={() => dispatch(consentChanged(true))}
+        />
+        <Button label={translate("chat.notNow")} variant="link" onPress={goBack} />
+      </View>
     </Screen>
   );
 }

@@ -39,7 +39,8 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
   useAnnouncement(draft.isSending ? null : draft.replyText);
 
   const { messages } = chat;
-  const canAsk = isOnline && chat.remaining_question_count > 0;
+  const isCapped = chat.remaining_question_count === 0;
+  const canAsk = isOnline && !isCapped;
   const hasFailed = canAsk && Boolean(draft.error);
   const hasUnstoredExchange = draft.isSending || hasFailed || declined !== null;
   const latestIndex = hasUnstoredExchange ? messages.length : -EXCHANGE_MESSAGE_COUNT;
@@ -120,6 +121,14 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
         <View className="gap-3 pt-3" onLayout={handleExchangeLayout}>
           {messages.slice(latestIndex).map(renderMessage)}
           {renderUnstoredExchange()}
+          {isCapped && (
+            <Notice
+              message={translate("chat.limitReached", { max: chat.max_question_count })}
+            />
+          )}
+          {!isOnline && !isCapped && (
+            <Notice kind="offline" message={translate("chat.offline")} />
+          )}
           {canSuggest && (
             <SuggestedQuestions
               lesson={lesson}
