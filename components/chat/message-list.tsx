@@ -49,7 +49,10 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
   // To the exchange's start rather than the list's end, so that a long reply opens at its top.
   function scrollToLatestExchange(): void {
     if (hasUnstoredExchange || messages.length > 0) {
-      scrollViewRef.current?.scrollTo({ y: latestExchangeOffset.current });
+      scrollViewRef.current?.scrollTo({
+        y: latestExchangeOffset.current,
+        animated: false,
+      });
     }
   }
 
