@@ -1,5 +1,4 @@
 import { randomUUID } from "expo-crypto";
-
 import type {
   IdentityCredential,
   IdentityProvider,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { AuthErrorNotice } from "@/components/auth/auth-error-notice";
 import { AuthHeading } from "@/components/auth/auth-heading";
@@ -10,6 +10,7 @@ import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
 import { useAppDispatch } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useFormErrors } from "@/hooks/use-form-errors";
+import { useMountEffect } from "@/hooks/use-mount-effect";
 import { useTranslation } from "@/hooks/use-translation";
 import { CODE_LENGTH, extractCode, formatEmail } from "@/lib/account-inputs";
 import { requestCode, verifyCode } from "@/store/account-thunks";
@@ -61,12 +62,7 @@ export function CodeForm({
     code: ["wrong_code", "code_expired", "too_many_wrong_codes"],
   });
 
-  const requestFirstMail = useEffectEvent(() => void request.runAction(false));
-  useEffect(() => {
-    if (shouldRequestOnMount) {
-      requestFirstMail();
-    }
-  }, [shouldRequestOnMount]);
+  useMountEffect(() => shouldRequestOnMount && request.runAction(false));
 
   function changeCode(text: string): void {
     const newCode = extractCode(text);

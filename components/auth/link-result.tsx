@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
 import { Button } from "@/components/ui/button";
@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useHomePath } from "@/hooks/use-home-path";
+import { useMountEffect } from "@/hooks/use-mount-effect";
 import { useTranslation } from "@/hooks/use-translation";
 import { getErrorCode } from "@/lib/api-error";
 import { formatEmail } from "@/lib/account-inputs";
@@ -28,8 +29,7 @@ export function LinkResult({ token }: { token: string }): ReactNode {
     setIsVerified(true);
   });
 
-  const verifyToken = useEffectEvent(() => void runAction());
-  useEffect(() => verifyToken(), []);
+  useMountEffect(runAction);
 
   const leaveScreen = () => router.dismissTo(homePath);
 

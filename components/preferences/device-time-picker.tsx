@@ -1,18 +1,19 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
+import { useMountEffect } from "@/hooks/use-mount-effect";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 import { convertDateToTime, convertTimeToDate } from "@/lib/time-of-day";
 import type { TimePickerProps } from "@/services/time-picker";
 
 function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePickerProps): null {
-  const openDialog = useEffectEvent(() =>
+  useMountEffect(() =>
     DateTimePickerAndroid.open({
       mode: "time",
       value: convertTimeToDate(initialTime),
@@ -20,7 +21,6 @@ function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePickerProps
         type === "set" && date ? onConfirm(convertDateToTime(date)) : onCancel(),
     }),
   );
-  useEffect(() => openDialog(), []);
   return null;
 }
 

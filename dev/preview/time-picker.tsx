@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FONT_FAMILIES } from "@/constants/typography";

@@ -1,7 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { createHash } from "node:crypto";
-
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
