@@ -16,7 +16,7 @@ import { CODE_LENGTH, extractCode, formatEmail } from "@/lib/account-inputs";
 import { requestCode, verifyCode } from "@/store/account-thunks";
 import type { CodePurpose } from "@/store/slices/account";
 
-const CODE_PLACEHOLDER = "·".repeat(CODE_LENGTH);
+const CODE_PLACEHOLDER = "_".repeat(CODE_LENGTH);
 const CODE_STYLE = {
   fontFamily: FONT_FAMILIES.bold,
   fontSize: TEXT_VARIANTS.display.fontSize,
