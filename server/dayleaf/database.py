@@ -13,6 +13,8 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Per connection. The API has more distinct statements than the default of 100.
+PREPARED_STATEMENT_COUNT = 500
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
@@ -64,7 +66,10 @@ def create_engine(database_url: str, *, pool_size: int, **options: Any) -> Async
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
+        },
         # Keeps e-mail addresses and hashes out of logged exceptions.
         hide_parameters=True,
         **options,

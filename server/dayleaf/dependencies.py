@@ -29,8 +29,11 @@ async def get_current_time(connection: HTTPConnection) -> datetime:
 
 
 async def open_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """A GET request commits each statement by itself; any other request is one transaction."""
     context = await get_context(connection)
-    async with context.session_factory() as database:
+    is_read = connection.scope.get("method") == "GET"
+    session_factory = context.read_session_factory if is_read else context.session_factory
+    async with session_factory() as database:
         yield database
         await database.commit()
 

@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -7,6 +9,9 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
 def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    # Modules and routes live as long as the process. Scanning them makes each full garbage
+    # collection pause all requests for about 0.1 s.
+    gc.freeze()
     return uvicorn.Server(
         uvicorn.Config(
             app,

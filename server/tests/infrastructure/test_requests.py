@@ -4,7 +4,7 @@ import json
 
 import httpx2
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import func, select, text
 from structlog.testing import capture_logs
 
 from dayleaf.app import create_app
@@ -39,6 +39,17 @@ async def test_error_rolls_the_transaction_back(app, client, database, create_ac
     await client.post("/refusal")
 
     assert await database.scalar(select(User.display_name)) == "Before"
+
+
+async def test_write_is_transactional_on_a_connection_that_served_a_read(app, client):
+    @app.api_route("/transaction", methods=["GET", "POST"])
+    async def check_transaction(database: Database) -> bool:
+        transaction_id = select(func.txid_current())
+        return await database.scalar(transaction_id) == await database.scalar(transaction_id)
+
+    responses = [await client.request(method, "/transaction") for method in ("GET", "POST")]
+
+    assert [response.json() for response in responses] == [False, True]
 
 
 async def test_health_answers_when_the_database_does(client):
