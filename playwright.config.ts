@@ -10,7 +10,7 @@ export default defineConfig({
   workers: "50%",
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  reporter: "list",
+  reporter: [["list"], ["./e2e/audit/reporter.ts"]],
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -137,7 +137,9 @@ export function takeSnapshot(): Snapshot {
     ) {
       return;
     }
-    const box = toBox(element.getBoundingClientRect());
+    // A gesture detector wraps its view in an element with no box of its own.
+    const boxElement = (style.display === "contents" && element.firstElementChild) || element;
+    const box = toBox(boxElement.getBoundingClientRect());
     const isCoveredScreen =
       element.ariaHidden === "true" && box.right - box.left >= innerWidth;
     if (isCoveredScreen || element instanceof SVGElement) {
