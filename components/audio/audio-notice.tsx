@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon, type IconName } from "@/components/ui/icon";
+import { FooterNote } from "@/components/ui/footer-note";
+import type { IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAnnouncement } from "@/hooks/use-announcement";
-
-// The bar never scrolls, so its text grows less than the lesson's.
-const MAX_SCALE = 1.25;
 
 export type AudioAction = { label: string; onPress: () => void };
 
@@ -18,12 +16,7 @@ export function AudioNotice({ icon, message, actions }: Props): ReactNode {
   useAnnouncement(message);
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-center gap-2">
-        <Icon name={icon} color="muted-foreground" />
-        <Text color="muted-foreground" maxScale={MAX_SCALE} className="shrink">
-          {message}
-        </Text>
-      </View>
+      <FooterNote icon={icon} message={message} />
       <View className="flex-row gap-2">
         {actions.map(({ label, onPress }) => (
           <Touchable

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { FooterNote, MAX_FOOTER_TEXT_SCALE } from "@/components/ui/footer-note";
 import { Icon } from "@/components/ui/icon";
 import { ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -9,11 +10,13 @@ import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useAppSelector } from "@/hooks/redux";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { QuestionDraft } from "@/hooks/use-question-draft";
 import { useTranslation } from "@/hooks/use-translation";
 import type { ChatResponse } from "@/store/api/generated";
 
 const MAX_FIELD_HEIGHT = 132;
+const SHORT_SCREEN_MAX_FIELD_HEIGHT = 92;
 
 type Props = { chat: ChatResponse; draft: QuestionDraft };
 
@@ -21,6 +24,9 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
   const { translate } = useTranslation();
   const goBack = useGoBack();
   const isOnline = useAppSelector((state) => state.device.isOnline);
+  const maxFieldHeight = useIsShortScreen()
+    ? SHORT_SCREEN_MAX_FIELD_HEIGHT
+    : MAX_FIELD_HEIGHT;
 
   if (chat.remaining_question_count === 0) {
     return (
@@ -48,7 +54,7 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
         value={text}
         onChangeText={draft.changeText}
         errorMessage={isTooLong ? translate("chat.tooLong", { max: maxLength }) : null}
-        style={{ maxHeight: MAX_FIELD_HEIGHT }}
+        style={{ maxHeight: maxFieldHeight }}
         trailing={
           <Touchable
             accessibilityLabel={translate("chat.send")}
@@ -61,13 +67,19 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
         }
       />
       <View className="-mt-1.5 flex-row justify-between gap-3 px-1">
-        <Text variant="caption" color="muted-foreground" className="shrink">
+        <Text
+          variant="caption"
+          color="muted-foreground"
+          maxScale={MAX_FOOTER_TEXT_SCALE}
+          className="shrink"
+        >
           {isOnline
             ? translate("chat.questionsLeft", { count: chat.remaining_question_count })
             : translate("common.offlineTitle")}
         </Text>
         <Text
           variant="caption"
+          maxScale={MAX_FOOTER_TEXT_SCALE}
           color={isTooLong ? "destructive" : "muted-foreground"}
           accessibilityLabel={translate("chat.lengthLabel", { length, max: maxLength })}
         >

@@ -12,7 +12,11 @@ const SCENARIO_TIMEOUT_MS = 300_000;
 
 /** Equal for two states that differ only in their scroll position. */
 function getFingerprint({ texts, accessibilityLabels }: Snapshot) {
-  const appearances = texts.map(({ content, color, backgrounds }) => [content, color, backgrounds]);
+  const appearances = texts.map(({ content, color, backgrounds }) => [
+    content,
+    color,
+    backgrounds,
+  ]);
   return JSON.stringify([appearances, accessibilityLabels]);
 }
 

@@ -138,7 +138,8 @@ export function takeSnapshot(): Snapshot {
       return;
     }
     // A gesture detector wraps its view in an element with no box of its own.
-    const boxElement = (style.display === "contents" && element.firstElementChild) || element;
+    const boxElement =
+      (style.display === "contents" && element.firstElementChild) || element;
     const box = toBox(boxElement.getBoundingClientRect());
     const isCoveredScreen =
       element.ariaHidden === "true" && box.right - box.left >= innerWidth;
