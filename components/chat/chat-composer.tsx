@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { FooterNote, MAX_FOOTER_TEXT_SCALE } from "@/components/ui/footer-note";
+import { MAX_FOOTER_TEXT_SCALE } from "@/components/ui/footer-note";
 import { Icon } from "@/components/ui/icon";
 import { ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
