@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "screenshots.ts" },
+    { name: "benchmark", testMatch: "benchmark.ts" },
     { name: "layout-audit", testMatch: "audit/full-matrix.ts" },
     { name: "layout-audit-hardest", testMatch: "audit/hardest.ts" },
   ],

@@ -7,13 +7,15 @@ import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 const OUTPUT_DIRECTORY = "dist";
+const PLATFORMS = ["ios", "android"] as const;
 const MAX_BYTECODE_BYTES = 6_400_000;
 const MAX_TOTAL_BYTES = 11_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|tests)\//;
 const TEST_PASSWORD: string = JSON.parse(readFileSync("dev/test-logins.json", "utf8"))
   .free.password;
 
-type PlatformFiles = { bundle: string; assets: { path: string }[] };
+type Platform = (typeof PLATFORMS)[number];
+type ExportedFiles = { bundle: string; assets: { path: string }[] };
 
 function readOutputFile(filePath: string): Buffer {
   return readFileSync(path.join(OUTPUT_DIRECTORY, filePath));
@@ -27,19 +29,36 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-function findBundleErrors(platform: string, { bundle, assets }: PlatformFiles): string[] {
-  const sources: string[] = JSON.parse(
-    readOutputFile(`${bundle}.map`).toString(),
-  ).sources;
+function exportApp(...options: string[]): Record<Platform, ExportedFiles> {
+  execFileSync("expo", ["export", "--output-dir", OUTPUT_DIRECTORY, ...options], {
+    stdio: ["ignore", "ignore", "inherit"],
+    env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
+  });
+  return JSON.parse(readOutputFile("metadata.json").toString()).fileMetadata;
+}
+
+function findSizeErrors(label: string, { bundle, assets }: ExportedFiles): string[] {
   const bytecodeSize = getFileSize(bundle);
   const totalSize = [...new Set(assets.map((asset) => asset.path))].reduce(
     (sum, assetPath) => sum + getFileSize(assetPath),
     bytecodeSize,
   );
   console.log(
-    `${platform}: ${formatMegabytes(bytecodeSize)} of bytecode, ${formatMegabytes(totalSize)} in all`,
+    `${label}: ${formatMegabytes(bytecodeSize)} of bytecode, ${formatMegabytes(totalSize)} in all`,
   );
+  const isWithinLimits =
+    bytecodeSize <= MAX_BYTECODE_BYTES && totalSize <= MAX_TOTAL_BYTES;
+  return isWithinLimits
+    ? []
+    : [
+        `${label} exceeds ${formatMegabytes(MAX_BYTECODE_BYTES)} of bytecode or ${formatMegabytes(MAX_TOTAL_BYTES)} in all.`,
+      ];
+}
 
+function findContentErrors(platform: Platform, { bundle }: ExportedFiles): string[] {
+  const sources: string[] = JSON.parse(
+    readOutputFile(`${bundle}.map`).toString(),
+  ).sources;
   const errors = sources
     .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
     .map((source) => `includes ${source}`);
@@ -52,25 +71,17 @@ function findBundleErrors(platform: string, { bundle, assets }: PlatformFiles): 
   if (readOutputFile(bundle).includes(TEST_PASSWORD)) {
     errors.push("includes a test login");
   }
-  if (bytecodeSize > MAX_BYTECODE_BYTES) {
-    errors.push(`exceeds ${formatMegabytes(MAX_BYTECODE_BYTES)} of bytecode`);
-  }
-  if (totalSize > MAX_TOTAL_BYTES) {
-    errors.push(`exceeds ${formatMegabytes(MAX_TOTAL_BYTES)} in all`);
-  }
-  return errors.map((error) => `The ${platform} export ${error}.`);
+  return errors.map((error) => `The ${platform} bundle ${error}.`);
 }
 
-execFileSync("expo", ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY], {
-  stdio: ["ignore", "ignore", "inherit"],
-  env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
-});
-
-const filesByPlatform: Record<"ios" | "android", PlatformFiles> = JSON.parse(
-  readOutputFile("metadata.json").toString(),
-).fileMetadata;
-const errors = (["ios", "android"] as const).flatMap((platform) =>
-  findBundleErrors(platform, filesByPlatform[platform]),
-);
+// Without source maps, Hermes keeps its debug information in the bytecode, which is then larger.
+const errors = findSizeErrors("android", exportApp("--platform", "android").android);
+const filesByPlatform = exportApp("--source-maps");
+for (const platform of PLATFORMS) {
+  errors.push(
+    ...findSizeErrors(`${platform} with source maps`, filesByPlatform[platform]),
+    ...findContentErrors(platform, filesByPlatform[platform]),
+  );
+}
 errors.forEach((error) => console.error(error));
 process.exitCode = errors.length > 0 ? 1 : 0;
