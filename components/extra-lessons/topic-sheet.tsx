@@ -22,7 +22,7 @@ function TopicOption({ topicKey, onPress }: OptionProps): ReactNode {
     <Touchable
       accessibilityLabel={label}
       onPress={onPress}
-      className={`grow flex-row items-center gap-2.5 rounded-option px-3.5 py-4 ${widthClassName}`}
+      className={`grow flex-row items-center gap-2 rounded-option px-3 py-4 ${widthClassName}`}
       style={{ backgroundColor: colors.tint }}
     >
       <Icon name={TOPICS[topicKey].icon} customColor={colors.text} />

@@ -25,7 +25,6 @@ export function PermissionOffer(): ReactNode {
       <Button
         label={translate("reminders.prompt.allow")}
         variant="tinted"
-        icon="notifications"
         isCompact
         onPress={requestPermission}
       />

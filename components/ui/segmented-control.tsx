@@ -26,12 +26,12 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => onChange(value)}
-            className={`flex-1 items-center justify-center rounded-sheet border px-2 py-1 ${isSelected ? "border-border bg-background" : "border-muted"}`}
+            className={`flex-1 items-center justify-center rounded-sheet border px-1 py-1 ${isSelected ? "border-border bg-background" : "border-muted"}`}
           >
             <Text
               weight="medium"
               color={isSelected ? "foreground" : "muted-foreground"}
-              maxScale={1.6}
+              maxScale={1.45}
               isCentered
             >
               {label}

@@ -164,6 +164,7 @@ input {
   column-gap: 1.25rem;
 }
 .links a {
+  min-width: 3rem;
   padding-block: 0.75rem;
 }
 footer {
