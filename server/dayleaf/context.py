@@ -17,7 +17,11 @@ class AppContext:
         load_metadata()
         self.settings = settings
         self.services = services
-        self.engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+        self.engine = create_engine(
+            settings.database_url,
+            pool_size=settings.database_pool_size,
+            timeout_seconds=settings.database_timeout_seconds,
+        )
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         # Shares the pool of `engine`, and saves the round trips of BEGIN and COMMIT. Reads lose
         # nothing: under READ COMMITTED each statement has its own snapshot in a transaction too.
@@ -27,7 +31,10 @@ class AppContext:
         # For writes that must survive a request's rollback. The pool is separate because
         # requests that each wait for a second connection from their own pool can deadlock.
         self.autocommit_engine = create_engine(
-            settings.database_url, pool_size=AUTOCOMMIT_POOL_SIZE, isolation_level="AUTOCOMMIT"
+            settings.database_url,
+            pool_size=AUTOCOMMIT_POOL_SIZE,
+            timeout_seconds=settings.database_timeout_seconds,
+            isolation_level="AUTOCOMMIT",
         )
 
     async def aclose(self) -> None:

@@ -1,5 +1,6 @@
 """The declarative base, shared column types and the engine factory."""
 
+import asyncio
 import enum
 import importlib
 from datetime import datetime
@@ -8,6 +9,7 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, inspect, make_url
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -60,17 +62,54 @@ def load_metadata() -> MetaData:
     return Base.metadata
 
 
-def create_engine(database_url: str, *, pool_size: int, **options: Any) -> AsyncEngine:
-    return create_async_engine(
+def create_engine(
+    database_url: str, *, pool_size: int, timeout_seconds: int | None = None, **options: Any
+) -> AsyncEngine:
+    """`timeout_seconds` bounds each statement, and each pause inside a transaction."""
+    connect_args: dict[str, Any] = {
+        "timeout": CONNECT_TIMEOUT_SECONDS,
+        "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
+    }
+    if timeout_seconds is not None:
+        connect_args |= build_timeout_arguments(timeout_seconds)
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={
-            "timeout": CONNECT_TIMEOUT_SECONDS,
-            "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
-        },
+        connect_args=connect_args,
         # Keeps e-mail addresses and hashes out of logged exceptions.
         hide_parameters=True,
         **options,
     )
+    event.listen(engine.sync_engine, "handle_error", abort_interrupted_connection)
+    return engine
+
+
+def build_timeout_arguments(timeout_seconds: int) -> dict[str, Any]:
+    """When the network path is lost, each side has to notice that on its own."""
+    return {
+        # Longer than statement_timeout, so that it expires only when the server is silent.
+        "command_timeout": timeout_seconds + CONNECT_TIMEOUT_SECONDS,
+        "server_settings": {
+            "statement_timeout": f"{timeout_seconds}s",
+            # Releases the row locks of a client that has gone.
+            "idle_in_transaction_session_timeout": f"{timeout_seconds}s",
+        },
+    }
+
+
+def abort_interrupted_connection(context: ExceptionContext) -> None:
+    """Close without a handshake: asyncpg's orderly close waits forever for a silent server."""
+    error, connection = context.original_exception, context.connection
+    if (
+        connection is None
+        or connection.invalidated
+        or not isinstance(error, TimeoutError | asyncio.CancelledError)
+    ):
+        return
+    driver_connection: Any = connection.connection.driver_connection
+    driver_connection.terminate()
+    # After `command_timeout`, the pool's other connections are probably silent too.
+    # SQLAlchemy documents this assignment, although its annotations forbid it.
+    context.invalidate_pool_on_disconnect = isinstance(error, TimeoutError)  # type: ignore[misc]

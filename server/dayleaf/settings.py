@@ -24,6 +24,8 @@ def strip_trailing_slash(url: str) -> str:
 class ServerSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=2)
+    # Bounds each SQL statement, and each pause inside a transaction.
+    database_timeout_seconds: int = Field(default=30, ge=1)
     # The origin at which phones and browsers reach this server; links are built from it.
     public_url: Annotated[str, AfterValidator(strip_trailing_slash)] = Field(
         pattern=r"^https?://\S+$"

@@ -5,11 +5,29 @@ import signal
 
 import structlog
 
-from dayleaf.context import open_production_context
+from dayleaf.context import AppContext, open_production_context
+from dayleaf.error_handlers import is_transient_failure
 from dayleaf.jobs import JOBS
 from dayleaf.lessons.stock import store_stock_contents
 from dayleaf.logs import configure_logging
 from dayleaf.scheduler import JobScheduler
+
+STARTUP_RETRY_DELAY_SECONDS = 1
+
+logger = structlog.get_logger()
+
+
+async def store_catalog_with_retries(context: AppContext, stop_requested: asyncio.Event) -> None:
+    """Wait for a database that is down. Any other failure, such as a missing table, is fatal."""
+    while not stop_requested.is_set():
+        try:
+            await store_stock_contents(context)
+            return
+        except Exception as error:
+            if not is_transient_failure(error):
+                raise
+            logger.warning("stock_catalog_not_stored", error=repr(error))
+            await asyncio.sleep(STARTUP_RETRY_DELAY_SECONDS)
 
 
 async def run_worker() -> None:
@@ -19,9 +37,9 @@ async def run_worker() -> None:
 
     async with open_production_context() as context:
         configure_logging(context.settings.log_level)
-        await store_stock_contents(context)
+        await store_catalog_with_retries(context, stop_requested)
         async with JobScheduler(context, JOBS):
-            structlog.get_logger().info("worker_started", job_count=len(JOBS))
+            logger.info("worker_started", job_count=len(JOBS))
             await stop_requested.wait()
 
 

@@ -12,6 +12,8 @@ AUDIO_ROOT = Path(__file__).parents[1] / "var" / "audio"
 
 DEV_DEFAULTS: dict[str, Any] = {
     "database_url": "postgresql:///dayleaf_dev",
+    # Benchmarks seed in long statements, and a debugger pauses inside transactions.
+    "database_timeout_seconds": 3600,
     "public_url": f"http://localhost:{os.environ.get('PORT') or 8000}",
     "session_secret": "development-only-session-secret-0123456789",
     "smtp_host": "localhost",
