@@ -6,4 +6,8 @@ pytest_plugins = [
     "tests.support.generation",
     "tests.support.sign_in",
     "tests.support.leagues",
+    "tests.support.processes",
 ]
+
+# Run only when named, by `npm run test:faults`.
+collect_ignore = ["faults"]
