@@ -6,7 +6,12 @@ from uuid import uuid4
 
 import pytest
 
-from dayleaf.narration.jobs import FIRST_RETRY_DELAY, calculate_retry_delay, narrate_due_contents
+from dayleaf.narration.jobs import (
+    FIRST_RETRY_DELAY,
+    calculate_retry_delay,
+    find_due_content_id,
+    narrate_due_contents,
+)
 from dev.canned_server.faults import Fault
 
 
@@ -86,6 +91,20 @@ async def test_concurrent_runs_narrate_a_content_once(
 
     # The title and the paragraph.
     assert canned_server.call_counts["speech"] == 2
+
+
+async def test_opened_lesson_goes_before_the_queued_contents(
+    context, clock, lessons_api, account, create_content, create_lesson
+):
+    first_queued = await create_content(narration_due_at=clock.get_current_time())
+    clock.advance(timedelta(seconds=1))
+    await create_content(narration_due_at=clock.get_current_time())
+    lesson = await create_lesson(account, content=first_queued)
+    clock.advance(timedelta(seconds=1))
+
+    await lessons_api.get_lesson(account, lesson.id)
+
+    assert await find_due_content_id(context, excluded_ids=set()) == first_queued.id
 
 
 async def test_failed_narration_leaves_the_lesson_readable(canned_server, lesson, open_and_narrate):
