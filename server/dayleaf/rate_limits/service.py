@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import case, update
+from sqlalchemy import case, or_, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dayleaf.context import AppContext
@@ -30,7 +30,11 @@ async def consume_rate_limit(context: AppContext, limit: RateLimit, key: str | U
     """Count one request for `key`, or raise `rate_limited`. The count survives a rollback."""
     current_time = context.services.clock.get_current_time()
     window_end = current_time + limit.window
-    is_expired = RateLimitCounter.expires_at <= current_time
+    is_expired = or_(
+        RateLimitCounter.expires_at <= current_time,
+        # The clock has been set back since the window started.
+        RateLimitCounter.expires_at > window_end + limit.window,
+    )
     statement = (
         insert(RateLimitCounter)
         .values(key_hash=hash_key(context, limit, key), request_count=1, expires_at=window_end)

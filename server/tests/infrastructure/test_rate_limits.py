@@ -47,6 +47,18 @@ async def test_limit_resets_after_its_window(exhausted_context, clock):
     assert await is_allowed(exhausted_context)
 
 
+async def test_window_from_before_a_clock_correction_does_not_block(exhausted_context, clock):
+    clock.advance(-timedelta(days=365))
+
+    assert await is_allowed(exhausted_context)
+
+
+async def test_clock_skew_between_processes_does_not_reset_the_limit(exhausted_context, clock):
+    clock.advance(-timedelta(seconds=5))
+
+    assert not await is_allowed(exhausted_context)
+
+
 async def test_refund_allows_one_more_request(exhausted_context):
     await refund_rate_limit(exhausted_context, LIMIT, "key")
 
