@@ -1,6 +1,7 @@
 import unicodedata
 from typing import Annotated
 
+import regex
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
@@ -13,11 +14,12 @@ from dayleaf.users.schemas import UserResponse
 MAX_EMAIL_LENGTH = 254
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
+# Keyboards and apps for right-to-left scripts add these invisibly around Latin text.
+DIRECTIONAL_CONTROL = regex.compile(r"\p{Bidi_Control}")
 
 
 def normalize_email(text: str) -> str:
-    # Keyboards for right-to-left scripts add directional marks around Latin text.
-    address = text.strip().strip("\u200e\u200f").lower()
+    address = DIRECTIONAL_CONTROL.sub("", text).strip().lower()
     if len(address) > MAX_EMAIL_LENGTH:
         raise create_field_error(
             ErrorCode.INVALID_EMAIL, f"must have at most {MAX_EMAIL_LENGTH} characters"

@@ -8,22 +8,14 @@ from sqlalchemy import func, select
 from dayleaf.auth.jobs import delete_expired_sessions
 from dayleaf.auth.models import UserSession
 from dayleaf.users.models import User
-
-CREDENTIALS = {"email": "reader@example.com", "password": "correct horse"}
-
-
-async def sign_up(client, **fields):
-    body = CREDENTIALS | {"language": "en", "timezone": "UTC"} | fields
-    return await client.post("/v1/auth/sign-up", json=body)
-
-
-async def sign_in(client, **fields):
-    return await client.post("/v1/auth/sign-in", json=CREDENTIALS | fields)
-
-
-async def get_profile_status(client, token):
-    response = await client.get("/v1/me", headers={"Authorization": f"Bearer {token}"})
-    return response.status_code
+from tests.support.sign_in import (
+    EMAIL,
+    get_error,
+    get_profile_status,
+    get_session_headers,
+    sign_in,
+    sign_up,
+)
 
 
 async def test_email_is_trimmed_and_compared_without_case(client):
@@ -32,6 +24,11 @@ async def test_email_is_trimmed_and_compared_without_case(client):
     signed_in = await sign_in(client, email="reader@example.com")
 
     assert signed_in.json()["user"]["id"] == created.json()["user"]["id"]
+
+
+@pytest.mark.parametrize("email", [f"\u200f {EMAIL}", f"\u202a{EMAIL}\u202c"])
+async def test_directional_controls_around_an_email_are_ignored(client, email):
+    assert (await sign_up(client, email=email)).json()["user"]["email"] == EMAIL
 
 
 async def test_password_matches_in_either_unicode_composition(client):
@@ -69,7 +66,7 @@ async def test_friend_code_collision_is_retried(client, create_account, monkeypa
 async def test_invalid_sign_up_stores_nothing(client, database, fields, expected_code):
     response = await sign_up(client, **fields)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
     assert await database.scalar(select(func.count(User.id))) == 0
 
 
@@ -84,19 +81,19 @@ async def test_wrong_password_and_unknown_email_get_the_same_response(client):
 
 
 async def test_account_without_a_password_refuses_every_password(client, create_account):
-    await create_account(email=CREDENTIALS["email"])
+    await create_account(email=EMAIL)
 
     assert (await sign_in(client, password="")).status_code == 401
 
 
 async def test_sign_out_revokes_only_its_own_session(client):
-    first_token = (await sign_up(client)).json()["session_token"]
-    second_token = (await sign_in(client)).json()["session_token"]
+    first_headers = get_session_headers(await sign_up(client))
+    second_headers = get_session_headers(await sign_in(client))
 
-    await client.post("/v1/auth/sign-out", headers={"Authorization": f"Bearer {first_token}"})
+    await client.post("/v1/auth/sign-out", headers=first_headers)
 
-    assert await get_profile_status(client, first_token) == 401
-    assert await get_profile_status(client, second_token) == 200
+    assert await get_profile_status(client, first_headers) == 401
+    assert await get_profile_status(client, second_headers) == 200
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
@@ -104,14 +101,15 @@ async def test_token_without_the_servers_signature_is_refused(
     client, create_account, key, algorithm
 ):
     claims = jwt.decode((await create_account()).token, options={"verify_signature": False})
+    headers = {"Authorization": f"Bearer {jwt.encode(claims, key, algorithm)}"}
 
-    assert await get_profile_status(client, jwt.encode(claims, key, algorithm)) == 401
+    assert await get_profile_status(client, headers) == 401
 
 
 async def test_missing_token_is_unauthenticated(client):
     response = await client.get("/v1/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 async def test_session_expires_after_180_days_without_use(client, clock, create_account):
@@ -119,24 +117,24 @@ async def test_session_expires_after_180_days_without_use(client, clock, create_
 
     clock.advance(timedelta(days=180))
 
-    assert await get_profile_status(client, account.token) == 401
+    assert await get_profile_status(client, account.headers) == 401
 
 
 async def test_use_extends_a_session(client, clock, create_account):
     account = await create_account()
     clock.advance(timedelta(days=179))
-    await get_profile_status(client, account.token)
+    await get_profile_status(client, account.headers)
 
     clock.advance(timedelta(days=179))
 
-    assert await get_profile_status(client, account.token) == 200
+    assert await get_profile_status(client, account.headers) == 200
 
 
 async def test_use_records_the_users_activity(client, clock, database, create_account):
     account = await create_account()
     clock.advance(timedelta(days=2))
 
-    await get_profile_status(client, account.token)
+    await get_profile_status(client, account.headers)
 
     assert await database.scalar(select(User.last_active_at)) == clock.get_current_time()
 

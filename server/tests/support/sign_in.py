@@ -41,8 +41,8 @@ def get_wrong_code(mail):
     return "000000" if mail.code != "000000" else "111111"
 
 
-async def sign_up(client, email=EMAIL):
-    body = {"email": email, "password": PASSWORD} | DEVICE_SETTINGS
+async def sign_up(client, **fields):
+    body = {"email": EMAIL, "password": PASSWORD} | DEVICE_SETTINGS | fields
     return await client.post("/v1/auth/sign-up", json=body)
 
 
