@@ -1,16 +1,14 @@
-import gc
-
-from sqlalchemy import inspect, select
-
-from dayleaf.lessons.models import LessonContent
+import subprocess
+import sys
+from pathlib import Path
 
 
-async def test_loaded_object_has_its_state_dictionary_already(context, create_content):
-    """Creating it later can crash CPython 3.11; see `create_state_dictionary`."""
-    await create_content()
+def test_collecting_loaded_objects_during_a_delete_does_not_crash():
+    result = subprocess.run(
+        [sys.executable, "-X", "dev", "-m", "tests.infrastructure.collect_during_delete"],
+        cwd=Path(__file__).parents[2],
+        capture_output=True,
+        text=True,
+    )
 
-    async with context.session_factory() as database:
-        content = await database.scalar(select(LessonContent))
-        referents = gc.get_referents(inspect(content))
-
-    assert any(referent is vars(inspect(content)) for referent in referents)
+    assert result.returncode == 0, result.stderr
