@@ -5,7 +5,8 @@ from ipaddress import ip_address
 from fastapi import Depends, FastAPI, Request
 from fastapi.middleware.cors import CORSMiddleware
 
-from dayleaf.app import create_app
+from dayleaf.app import create_api
+from dayleaf.context import AppContext
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.services import Services
 from dayleaf.settings import Settings
@@ -31,8 +32,9 @@ async def require_loopback_client(request: Request) -> None:
         raise ApiError(ErrorCode.FORBIDDEN, "/dev routes answer loopback clients only")
 
 
-def create_dev_app(settings: Settings, services: Services) -> FastAPI:
-    app = create_app(settings, services)
+def create_dev_api() -> FastAPI:
+    """Return the routes without a context."""
+    app = create_api()
     for router in DEV_ROUTERS:
         app.include_router(
             router, dependencies=[Depends(require_loopback_client)], include_in_schema=False
@@ -44,4 +46,10 @@ def create_dev_app(settings: Settings, services: Services) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After", "X-Request-Id"],
     )
+    return app
+
+
+def create_dev_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_dev_api()
+    app.state.context = AppContext(settings, services)
     return app

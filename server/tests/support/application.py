@@ -7,9 +7,11 @@ import httpx2
 import pytest
 from sqlalchemy import event, make_url
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.datastructures import State
 
+from dayleaf.context import AppContext
 from dayleaf.database import create_engine, load_metadata
-from dev.app import create_dev_app
+from dev.app import create_dev_api
 from dev.database import connect_database, create_temporary_database
 from dev.services import create_dev_services
 from dev.settings import create_dev_settings
@@ -99,11 +101,20 @@ def services(settings, clock):
     return create_dev_services(settings, clock)
 
 
+@pytest.fixture(scope="session")
+def session_api():
+    """Built once, because FastAPI takes longer to prepare the routes than most tests run."""
+    return create_dev_api()
+
+
 @pytest.fixture
-async def app(settings, services):
-    app = create_dev_app(settings, services)
-    async with app.router.lifespan_context(app):
-        yield app
+async def app(session_api, settings, services):
+    """The API with a context of its own. Routes that the test adds are removed afterwards."""
+    routes = list(session_api.routes)
+    session_api.state = State({"context": AppContext(settings, services)})
+    async with session_api.router.lifespan_context(session_api):
+        yield session_api
+    session_api.routes[:] = routes
 
 
 @pytest.fixture
