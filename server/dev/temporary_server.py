@@ -1,15 +1,19 @@
-"""Runs the dev server on a database that is dropped when standard input closes."""
+"""Runs the dev server on a temporary database and audio directory until standard input closes."""
 
 import asyncio
 import os
 import sys
+from tempfile import TemporaryDirectory
 
 from dev.database import create_temporary_database
 
 
-async def serve_until_input_closes() -> None:
+async def serve_until_input_closes(audio_directory: str) -> None:
     async with create_temporary_database(has_schema=False) as database_url:
-        environment = os.environ | {"DATABASE_URL": database_url}
+        environment = os.environ | {
+            "DATABASE_URL": database_url,
+            "AUDIO_DIRECTORY": audio_directory,
+        }
         server = await asyncio.create_subprocess_exec(sys.executable, "-m", "dev", env=environment)
         input_closed = asyncio.Event()
         asyncio.get_running_loop().add_reader(sys.stdin, input_closed.set)
@@ -23,4 +27,5 @@ async def serve_until_input_closes() -> None:
             await server.wait()
 
 
-asyncio.run(serve_until_input_closes())
+with TemporaryDirectory() as temporary_directory:
+    asyncio.run(serve_until_input_closes(temporary_directory))
