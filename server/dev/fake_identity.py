@@ -1,6 +1,5 @@
 """Stand-ins for Apple and Google, which accept the tokens of the app's fake provider."""
 
-from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
 from dayleaf.integrations.identity_tokens import VerifiedIdentity
@@ -20,12 +19,9 @@ class FakeIdentityVerifier:
         )
 
 
-@dataclass
 class FakeAppleTokenClient:
-    revoked_tokens: list[str] = field(default_factory=list)
-
     async def exchange_code(self, authorization_code: str, current_time: datetime) -> str:
         return f"refresh-{authorization_code}"
 
     async def revoke_token(self, refresh_token: str, current_time: datetime) -> None:
-        self.revoked_tokens.append(refresh_token)
+        """There is nothing to revoke."""

@@ -48,4 +48,4 @@ async def create_mail_requester(
     return MailRequester(context, database, background_tasks, current_time)
 
 
-Mails = Annotated[MailRequester, Depends(create_mail_requester)]
+CurrentMailRequester = Annotated[MailRequester, Depends(create_mail_requester)]

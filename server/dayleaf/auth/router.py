@@ -5,7 +5,7 @@ from dayleaf.auth.dependencies import CurrentSession, OptionalSession
 from dayleaf.auth.email_proof import prove_email, start_proven_session
 from dayleaf.auth.identity_sign_in import sign_in_identity
 from dayleaf.auth.limits import FAILED_SIGN_IN_LIMIT, limit_client_requests
-from dayleaf.auth.mail_requests import Mails
+from dayleaf.auth.mail_requests import CurrentMailRequester
 from dayleaf.auth.models import ChallengePurpose
 from dayleaf.auth.schemas import (
     CodeRequest,
@@ -36,11 +36,11 @@ async def sign_up(
     body: SignUpRequest,
     context: Context,
     database: Database,
-    mails: Mails,
+    mail_requester: CurrentMailRequester,
     current_time: CurrentTime,
 ) -> SessionResponse:
     user = await register_user(database, body, current_time)
-    await mails.request_verification(user)
+    await mail_requester.request_verification(user)
     return await start_session(database, context.settings, user, current_time)
 
 
@@ -61,9 +61,9 @@ async def sign_out(authentication: CurrentSession, database: Database) -> None:
 
 
 @router.post("/codes", status_code=204)
-async def request_code(body: CodeRequest, mails: Mails) -> None:
+async def request_code(body: CodeRequest, mail_requester: CurrentMailRequester) -> None:
     """Mail a link and a code to `email`, whether or not it has an account."""
-    await mails.request_mail(body.email, ChallengePurpose.SIGN_IN, body.language)
+    await mail_requester.request_mail(body.email, ChallengePurpose.SIGN_IN, body.language)
 
 
 @router.post("/codes/verify")
@@ -101,10 +101,12 @@ async def verify_identity(
     authentication: OptionalSession,
     context: Context,
     database: Database,
-    mails: Mails,
+    mail_requester: CurrentMailRequester,
     current_time: CurrentTime,
 ) -> ProofResponse:
-    return await sign_in_identity(context, database, body, authentication, mails, current_time)
+    return await sign_in_identity(
+        context, database, body, authentication, mail_requester, current_time
+    )
 
 
 @router.put("/password", status_code=204)

@@ -41,14 +41,45 @@ class LanguageModel:
     async def aclose(self) -> None:
         await self._client.close()
 
-    async def complete_text(
+    async def complete_json(
+        self,
+        messages: Sequence[ChatCompletionMessageParam],
+        reply_type: type[ReplyT],
+        *,
+        max_tokens: int,
+        temperature: float,
+        timeout_seconds: float,
+    ) -> ReplyT:
+        """Send the JSON schema of `reply_type` under its class name, and validate the reply."""
+        text = await self._complete_text(
+            messages,
+            max_tokens=max_tokens,
+            temperature=temperature,
+            timeout_seconds=timeout_seconds,
+            response_format={
+                "type": "json_schema",
+                "json_schema": {
+                    "name": reply_type.__name__,
+                    "schema": reply_type.model_json_schema(),
+                    "strict": True,
+                },
+            },
+        )
+        try:
+            return reply_type.model_validate_json(text)
+        except ValidationError as error:
+            details = "; ".join(f"{item['loc']}: {item['msg']}" for item in error.errors())
+            message = f"reply is not a valid {reply_type.__name__}: {details}"
+            raise LanguageModelError(ModelFailure.INVALID_REPLY, message) from error
+
+    async def _complete_text(
         self,
         messages: Sequence[ChatCompletionMessageParam],
         *,
         max_tokens: int,
         temperature: float,
         timeout_seconds: float,
-        response_format: ResponseFormatJSONSchema | openai.Omit = openai.omit,
+        response_format: ResponseFormatJSONSchema,
     ) -> str:
         """`timeout_seconds` covers the whole call, with its retries of 429 and 5xx responses."""
         try:
@@ -69,37 +100,6 @@ class LanguageModel:
             message = f"response body is not JSON: {error}"
             raise LanguageModelError(ModelFailure.INVALID_REPLY, message) from error
         return _extract_text(completion)
-
-    async def complete_json(
-        self,
-        messages: Sequence[ChatCompletionMessageParam],
-        reply_type: type[ReplyT],
-        *,
-        max_tokens: int,
-        temperature: float,
-        timeout_seconds: float,
-    ) -> ReplyT:
-        """Send the JSON schema of `reply_type` under its class name, and validate the reply."""
-        text = await self.complete_text(
-            messages,
-            max_tokens=max_tokens,
-            temperature=temperature,
-            timeout_seconds=timeout_seconds,
-            response_format={
-                "type": "json_schema",
-                "json_schema": {
-                    "name": reply_type.__name__,
-                    "schema": reply_type.model_json_schema(),
-                    "strict": True,
-                },
-            },
-        )
-        try:
-            return reply_type.model_validate_json(text)
-        except ValidationError as error:
-            details = "; ".join(f"{item['loc']}: {item['msg']}" for item in error.errors())
-            message = f"reply is not a valid {reply_type.__name__}: {details}"
-            raise LanguageModelError(ModelFailure.INVALID_REPLY, message) from error
 
 
 def _extract_text(completion: ChatCompletion) -> str:

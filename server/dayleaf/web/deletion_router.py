@@ -11,7 +11,7 @@ from dayleaf.auth.challenges import consume_token, find_token_email
 from dayleaf.auth.identity_links import revoke_apple_tokens
 from dayleaf.auth.limits import MAIL_LIMIT, limit_client_requests
 from dayleaf.auth.mail_delivery import DELETION_LINK_PATH
-from dayleaf.auth.mail_requests import Mails
+from dayleaf.auth.mail_requests import CurrentMailRequester
 from dayleaf.auth.models import ChallengePurpose
 from dayleaf.auth.schemas import normalize_email
 from dayleaf.dependencies import Context, CurrentTime, Database
@@ -52,14 +52,18 @@ async def show_deletion_form(request: Request) -> HTMLResponse:
 
 @router.post("/delete-account")
 async def request_deletion(
-    request: Request, context: Context, database: Database, mails: Mails, email: FormText = ""
+    request: Request,
+    context: Context,
+    database: Database,
+    mail_requester: CurrentMailRequester,
+    email: FormText = "",
 ) -> HTMLResponse:
     """The answer, rate limit included, is the same whether or not `email` has an account."""
     try:
         address = normalize_email(email)
         if await database.scalar(select(User.id).where(User.email == address)):
             language = select_page_language(request)
-            await mails.request_mail(address, ChallengePurpose.DELETION, language)
+            await mail_requester.request_mail(address, ChallengePurpose.DELETION, language)
         else:
             await consume_rate_limit(context, MAIL_LIMIT, address)
     except PydanticCustomError:

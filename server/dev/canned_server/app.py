@@ -20,10 +20,9 @@ from dev.canned_server import chat_responders, lesson_responders
 from dev.canned_server.faults import Fault, FaultInjector, FaultKind
 from dev.canned_server.lesson_responders import Messages
 
-TEXT_CALL_NAME = "text"
 SPEECH_CALL_NAME = "speech"
 
-# By call name: the name of the requested JSON schema, or TEXT_CALL_NAME without one.
+# By call name, which is the name of the requested JSON schema.
 RESPONDERS: dict[str, Callable[[Messages, FaultKind | None], str]] = {
     GeneratedLesson.__name__: lesson_responders.write_lesson,
     LessonModeration.__name__: lesson_responders.moderate_lesson,
@@ -36,7 +35,7 @@ RESPONDERS: dict[str, Callable[[Messages, FaultKind | None], str]] = {
 class ChatCompletionRequest(BaseModel):
     model: str
     messages: Messages
-    response_format: dict[str, Any] | None = None
+    response_format: dict[str, Any]
 
 
 class SpeechRequest(BaseModel):
@@ -56,7 +55,6 @@ class CannedServer:
         self.router.post("/v1/audio/speech")(self.create_speech)
         self.router.put("/fault", status_code=204)(self.set_fault)
         self.router.delete("/fault", status_code=204)(self.clear_fault)
-        self.router.get("/call-counts")(self.get_call_counts)
 
     def create_app(self) -> FastAPI:
         app = FastAPI(title="Canned model server")
@@ -69,14 +67,10 @@ class CannedServer:
     async def clear_fault(self) -> None:
         self.faults.set_fault(None)
 
-    async def get_call_counts(self) -> dict[str, int]:
-        return self.call_counts
-
     async def create_chat_completion(
         self, body: ChatCompletionRequest, request: Request
     ) -> Response:
-        schema = (body.response_format or {}).get("json_schema")
-        call_name = schema["name"] if schema else TEXT_CALL_NAME
+        call_name = body.response_format.get("json_schema", {}).get("name")
         if call_name not in RESPONDERS:
             raise HTTPException(400, f"no responder for call name {call_name!r}")
         fault_kind = await self._begin_call(call_name, body, request)
