@@ -10,7 +10,7 @@ from dayleaf.billing.models import Entitlement, StorePurchase
 from dayleaf.chat.models import ChatMessage
 from dayleaf.database import Base
 from dayleaf.friends.models import Block, Cheer, Friendship
-from dayleaf.leagues.models import LeagueMember, LeagueWeek
+from dayleaf.leagues.models import LeagueDeparture, LeagueMember, LeagueWeek
 from dayleaf.lessons.models import Lesson, QuizQuestion
 from dayleaf.notifications.models import DeviceToken
 from dayleaf.reports.models import Report
@@ -39,6 +39,7 @@ EXPORTED_TABLES = [
     ExportedTable(Streak, Streak.user_id == USER_ID),
     ExportedTable(ReviewItem, ReviewItem.user_id == USER_ID),
     ExportedTable(LeagueMember, LeagueMember.user_id == USER_ID),
+    ExportedTable(LeagueDeparture, LeagueDeparture.user_id == USER_ID),
     ExportedTable(LeagueWeek, LeagueWeek.group_id.in_(GROUP_IDS)),
     ExportedTable(
         Friendship, (Friendship.requester_id == USER_ID) | (Friendship.addressee_id == USER_ID)

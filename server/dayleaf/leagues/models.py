@@ -40,3 +40,12 @@ class LeagueMember(Base):
     final_rank: Mapped[int | None]
     final_group_size: Mapped[int | None]
     is_result_seen: Mapped[bool] = mapped_column(default=False)
+
+
+class LeagueDeparture(Base):
+    """The group that a user left, so that leaving and rejoining does not move them to a new one."""
+
+    __tablename__ = "league_departures"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("league_weeks.group_id", ondelete="CASCADE"))
