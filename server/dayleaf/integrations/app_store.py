@@ -25,7 +25,8 @@ class _Transaction(SignedPayload):
     purchase_date: AwareDatetime
     expires_date: AwareDatetime | None = None
     revocation_date: AwareDatetime | None = None
-    app_account_token: UUID | None = None
+    # Empty or absent for a purchase outside the app, such as a redeemed offer code.
+    app_account_token: UUID | Literal[""] = ""
 
 
 class _RenewalInfo(SignedPayload):
@@ -84,7 +85,7 @@ class AppStore:
         return SubscriptionSnapshot(
             purchase_id=transaction.original_transaction_id,
             product_id=transaction.product_id,
-            account_id=transaction.app_account_token,
+            account_id=transaction.app_account_token or None,
             is_sandbox=transaction.environment == "Sandbox",
             period_started_at=transaction.purchase_date,
             expires_at=None if transaction.revocation_date else transaction.expires_date,

@@ -45,6 +45,13 @@ async def test_signed_transaction_becomes_a_snapshot(signer, store):
     )
 
 
+@pytest.mark.parametrize("app_account_token", [None, ""])
+async def test_purchase_outside_the_app_names_no_account(signer, store, app_account_token):
+    proof = signer.sign_transaction(NOW, appAccountToken=app_account_token)
+
+    assert (await store.verify_purchase(proof, NOW)).account_id is None
+
+
 async def test_chain_to_another_root_is_rejected(store):
     with pytest.raises(InvalidStoreDataError, match="VerificationError"):
         await store.verify_purchase(AppStoreSigner().sign_transaction(NOW), NOW)
