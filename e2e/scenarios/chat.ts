@@ -43,6 +43,27 @@ export const scenarios: Scenarios = {
     await capture("chat-thinking");
   },
 
+  async "no history"({ api, app, capture }) {
+    const { lesson } = await openChat({ api, app });
+    const messagesPath = `/v1/lessons/${lesson.id}/messages`;
+    await app.getText("chat.introTitle").waitFor();
+
+    await app.stallResponse(messagesPath);
+    await app.openPath(`/lessons/${lesson.id}/ask`);
+    await app.getButton("chat.about").waitFor();
+    await capture("chat-loading");
+
+    await app.stubResponse(messagesPath, { code: "internal_error" }, 500);
+    await app.openPath(`/lessons/${lesson.id}/ask`);
+    await app.getText("common.errorTitle").waitFor();
+    await capture("chat-error");
+
+    await app.setOnline(false);
+    await app.getButton("common.tryAgain").click();
+    await app.getText("chat.offline").waitFor();
+    await capture("chat-unavailable");
+  },
+
   async cap({ api, app, capture }) {
     const { account, lesson } = await openChat({ api, app });
     const messagesPath = `/v1/lessons/${lesson.id}/messages`;

@@ -51,4 +51,18 @@ export const scenarios: Scenarios = {
     await app.getText("home.cappedMessage").waitFor();
     await capture("extra-capped");
   },
+
+  async generating({ api, app, capture }) {
+    const account = await api.createAccount({ isPremium: true });
+    const lesson = await api.completeDailyLesson(account);
+    await app.stubResponse(EXTRA_LESSON_PATH, {
+      ...lesson,
+      kind: "extra",
+      status: "generating",
+    });
+    await app.launch(account);
+    await app.getButton("home.newLesson").click();
+    await app.getText("home.generatingTitle").waitFor();
+    await capture("extra-generating");
+  },
 };
