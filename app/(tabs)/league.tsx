@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { LeagueContent } from "@/components/league/league-content";
@@ -13,7 +12,6 @@ import { useTranslation } from "@/hooks/use-translation";
 export default function LeagueScreen(): ReactNode {
   const { translate } = useTranslation();
   const { league, minutesLeft, error, isFetching, refetch } = useLeague();
-  const isFocused = useIsFocused();
   if (!league) {
     return (
       <Screen isTab>
@@ -39,7 +37,7 @@ export default function LeagueScreen(): ReactNode {
         error={error}
         onRefresh={refetch}
       />
-      {league.last_result && isFocused && (
+      {league.last_result && (
         <LeagueResultSheet
           key={league.last_result.week_start}
           result={league.last_result}

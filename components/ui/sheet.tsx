@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -101,10 +102,14 @@ export function SheetSurface({
 }
 
 /**
- * A bottom sheet over the current screen, open for as long as it is mounted.
+ * A bottom sheet, open while it is mounted and its screen is focused.
  * iOS presents one modal at a time: for a second step, change this sheet's content.
  */
 export function Sheet(props: SurfaceProps): ReactNode {
+  // A link or a notification can open another screen, which the modal would cover.
+  if (!useIsFocused()) {
+    return null;
+  }
   return (
     <Modal
       transparent

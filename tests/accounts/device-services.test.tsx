@@ -4,6 +4,7 @@ import { createHash } from "node:crypto";
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
+import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { signInAsync } from "expo-apple-authentication";
 import { Platform } from "react-native";
@@ -79,12 +80,14 @@ test("the time picker reports the chosen time as HH:MM", async () => {
   const onConfirm = jest.fn();
   const chosenDate = new Date(2001, 0, 15, 7, 5);
   await renderWithProviders(
-    <DeviceTimePicker
-      title="Time"
-      initialTime="08:00"
-      onConfirm={onConfirm}
-      onCancel={jest.fn()}
-    />,
+    <NavigationContainer>
+      <DeviceTimePicker
+        title="Time"
+        initialTime="08:00"
+        onConfirm={onConfirm}
+        onCancel={jest.fn()}
+      />
+    </NavigationContainer>,
   );
 
   if (IS_IOS) {

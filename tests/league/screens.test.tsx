@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { buildHome, buildUser } from "../support/fixtures";
 import { buildLeague, buildMembers, buildProgress } from "../support/league-fixtures";
@@ -23,6 +24,11 @@ function openLeague(fields = {}, routes = {}) {
 
 async function press(label: string | RegExp) {
   fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
+async function navigateTo(path) {
+  act(() => router.navigate(path));
   await advanceTime();
 }
 
@@ -69,6 +75,27 @@ describe("League", () => {
     await press("Continue");
 
     expect(screen.queryByText("You moved up!")).toBeNull();
+  });
+
+  test("a result closed offline stays closed after a visit to another tab", async () => {
+    await openLeague({ last_result: RESULT });
+    await press("Continue");
+
+    await navigateTo("/progress");
+    await navigateTo("/league");
+
+    expect(screen.queryByText("You moved up!")).toBeNull();
+  });
+
+  test("an open sheet does not cover the screen that a notification opens", async () => {
+    const phone = await openLeague({ members: buildMembers(USER_ID, { size: 8 }) });
+    await press(/^Rank 1,/);
+    expect(screen.getByLabelText("Close")).toBeOnTheScreen();
+
+    act(() => phone.services.push.emitNotification({ type: "cheer", wasOpened: true }));
+    await advanceTime();
+
+    expect(screen.queryByLabelText("Close", { includeHiddenElements: true })).toBeNull();
   });
 
   test("going offline keeps the ranking and says so", async () => {
