@@ -32,6 +32,8 @@ export default function LeagueScreen(): ReactNode {
   return (
     <Screen isTab isScrollable={false}>
       <LeagueContent
+        // A new week returns to the group, instead of keeping last week's friends' ranking.
+        key={league.ends_at}
         league={league}
         minutesLeft={minutesLeft}
         error={error}

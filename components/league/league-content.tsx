@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 
 import { LeagueHeader } from "@/components/league/league-header";
 import { GroupPrompt, NoFriendsPrompt } from "@/components/league/league-prompts";
@@ -8,6 +8,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
 import { StaleDataNotice } from "@/components/ui/stale-data-notice";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useRefetchOnScreenFocus } from "@/hooks/use-refetch-on-screen-focus";
 import { useTranslation } from "@/hooks/use-translation";
 import type { LeagueResponse } from "@/store/api/generated";
 import { useGetFriendRankingQuery } from "@/store/api/leagues";
@@ -31,10 +32,15 @@ export function LeagueContent({
   const { translate } = useTranslation();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>("everyone");
   const isFriendsScope = scope === "friends";
-  const friends = useGetFriendRankingQuery(undefined, {
-    skip: !isFriendsScope,
-    refetchOnMountOrArgChange: true,
-  });
+  const friends = useGetFriendRankingQuery(undefined, { skip: !isFriendsScope });
+  const { refetch: refetchFriends } = friends;
+  // No live event reports the points of a friend who is in another group.
+  useRefetchOnScreenFocus(
+    useCallback(
+      () => isFriendsScope && refetchFriends(),
+      [isFriendsScope, refetchFriends],
+    ),
+  );
   const userId = useCurrentUser().id;
   const userRank = league.members.find((member) => member.user_id === userId)?.rank;
   const entries = isFriendsScope ? friends.data?.members : league.members;
@@ -47,7 +53,7 @@ export function LeagueContent({
       <ErrorState
         error={friends.error}
         isRetrying={friends.isFetching}
-        onRetry={friends.refetch}
+        onRetry={refetchFriends}
         offlineMessage={translate("league.offlineMessage")}
       />
     ) : (
@@ -58,7 +64,7 @@ export function LeagueContent({
   return (
     <RankingList
       entries={entries ?? []}
-      onRefresh={isFriendsScope ? friends.refetch : onRefresh}
+      onRefresh={isFriendsScope ? refetchFriends : onRefresh}
       header={
         <>
           <LeagueHeader

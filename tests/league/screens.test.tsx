@@ -68,6 +68,21 @@ describe("League", () => {
     expect(screen.getByLabelText("Rank 2, You, 40 points")).toBeVisible();
   });
 
+  test("the friends' ranking reloads when the user returns to the tab", async () => {
+    const member = { user_id: USER_ID, display_name: "Ada", weekly_points: 40, rank: 1 };
+    const phone = await openLeague(
+      {},
+      { "GET /v1/league/friends": { members: [member] } },
+    );
+    fireEvent.press(screen.getByRole("radio", { name: "Friends" }));
+    await navigateTo("/progress");
+    phone.api.setRoute("GET /v1/league/friends", { members: [{ ...member, rank: 2 }] });
+
+    await navigateTo("/league");
+
+    expect(screen.getByLabelText("Rank 2, You, 40 points")).toBeVisible();
+  });
+
   test("the last result closes even if the server cannot be told", async () => {
     await openLeague({ last_result: RESULT });
     expect(screen.getByText("You moved up!")).toBeOnTheScreen();
