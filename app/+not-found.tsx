@@ -1,17 +1,13 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
-import { Button } from "@/components/ui/button";
+import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { useHomePath } from "@/hooks/use-home-path";
 import { useTranslation } from "@/hooks/use-translation";
 
 export default function NotFoundScreen(): ReactNode {
   const { translate } = useTranslation();
-  const router = useRouter();
-  const homePath = useHomePath();
   return (
     <Screen>
       <EmptyState
@@ -19,10 +15,7 @@ export default function NotFoundScreen(): ReactNode {
         title={translate("common.notFoundTitle")}
         message={translate("common.notFoundMessage")}
       >
-        <Button
-          label={translate("common.backToHome")}
-          onPress={() => router.dismissTo(homePath)}
-        />
+        <BackToHomeButton />
       </EmptyState>
     </Screen>
   );

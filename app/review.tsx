@@ -1,9 +1,8 @@
-import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
 import { ReviewSession } from "@/components/review/review-session";
-import { Button } from "@/components/ui/button";
+import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
@@ -16,7 +15,6 @@ import { selectTodaysReview } from "@/store/review-selectors";
 
 export default function ReviewScreen(): ReactNode {
   const { translate } = useTranslation();
-  const router = useRouter();
   const { error, isFetching, refetch } = useGetReviewQuery();
   const todaysReview = useAppSelector(selectTodaysReview);
   // Fixed once loaded, so that neither a refetch nor midnight replaces a question on screen.
@@ -36,10 +34,7 @@ export default function ReviewScreen(): ReactNode {
           title={translate("review.emptyTitle")}
           message={translate("review.emptyMessage")}
         >
-          <Button
-            label={translate("common.backToHome")}
-            onPress={() => router.dismissTo("/")}
-          />
+          <BackToHomeButton />
         </EmptyState>
       )}
       {!review && error && (

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useAppSelector } from "@/hooks/redux";
 import { useRetryingTask } from "@/hooks/use-retrying-task";
 import { useServices } from "@/hooks/use-services";
-import { useSaveDeviceTokenMutation } from "@/store/api/friends";
+import { useSaveDeviceTokenMutation } from "@/store/api/generated";
 
 /** Points this phone's remote notifications at the current session, or stops them without one. */
 export function useDeviceTokenSync(): void {

@@ -71,7 +71,7 @@ function arrangeCircles(
 }
 
 /** Spaces one dot for each subtopic around the ring, up to the number that fits. */
-function placeDots({ x, y, r }: Circle, subtopicCount: number): Point[] {
+function calculateDotPositions({ x, y, r }: Circle, subtopicCount: number): Point[] {
   const distance = r - RING_WIDTH / 2;
   const dotCount = Math.min(
     subtopicCount,
@@ -98,7 +98,7 @@ export function layOutMap(topics: TopicProgress[], width: number): MapLayout {
       x: circle.x,
       y: circle.y,
       radius: circle.r - RING_WIDTH,
-      dots: placeDots(circle, topic.subtopic_count),
+      dots: calculateDotPositions(circle, topic.subtopic_count),
     };
   });
   return { height, bubbles };

@@ -1,4 +1,3 @@
-import { impactAsync } from "expo-haptics";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslation } from "@/hooks/use-translation";
 import { getErrorCode } from "@/lib/api-error";
+import { playSuccessHaptic } from "@/services/haptics";
 import { useSendCheerMutation } from "@/store/api/friends";
 import type { Friend } from "@/store/api/generated";
 
@@ -28,7 +28,7 @@ export const FriendCard = memo(function FriendCard({
   useAnnouncement(isSuccess && !canCheer ? cheerLabel : null);
 
   function handleCheer(): void {
-    void impactAsync();
+    playSuccessHaptic();
     void sendCheer(friend.user_id);
   }
 

@@ -4,7 +4,7 @@ import { ReportForm } from "@/components/reports/report-form";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useTranslation } from "@/hooks/use-translation";
-import { useReportUserMutation } from "@/store/api/friends";
+import { useReportUserMutation } from "@/store/api/generated";
 
 const REASONS = [
   "offensive_name",

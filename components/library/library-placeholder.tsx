@@ -1,7 +1,7 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
+import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
@@ -18,7 +18,6 @@ export function LibraryPlaceholder({
   onClearFilters,
 }: Props): ReactNode {
   const { translate } = useTranslation();
-  const router = useRouter();
   const { lessons, isOffline, isFetching, error, refetch } = library;
 
   if (isOffline) {
@@ -70,10 +69,7 @@ export function LibraryPlaceholder({
       title={translate("library.emptyTitle")}
       message={translate("library.emptyMessage")}
     >
-      <Button
-        label={translate("common.backToHome")}
-        onPress={() => router.dismissTo("/")}
-      />
+      <BackToHomeButton />
     </EmptyState>
   );
 }

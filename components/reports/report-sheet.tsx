@@ -5,7 +5,10 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { useTranslation } from "@/hooks/use-translation";
-import { generatedApi, type ProblemReportRequest } from "@/store/api/generated";
+import {
+  useReportProblemMutation,
+  type ProblemReportRequest,
+} from "@/store/api/generated";
 
 const REASONS = ["incorrect", "unclear", "inappropriate", "something_else"] as const;
 
@@ -15,8 +18,7 @@ type Props = { target: ReportTarget; onClose: () => void };
 
 export function ReportSheet({ target, onClose }: Props): ReactNode {
   const { translate } = useTranslation();
-  const [reportProblem, { error, isLoading, isSuccess }] =
-    generatedApi.endpoints.reportProblem.useMutation();
+  const [reportProblem, { error, isLoading, isSuccess }] = useReportProblemMutation();
   return (
     <Sheet title={translate(`reports.titles.${target.target_type}`)} onClose={onClose}>
       {isSuccess ? (

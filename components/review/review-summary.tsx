@@ -1,8 +1,7 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Celebration } from "@/components/results/celebration";
-import { Button } from "@/components/ui/button";
+import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { useTranslation } from "@/hooks/use-translation";
@@ -13,7 +12,6 @@ type Props = { questions: ReviewQuestion[]; answers: number[]; streak?: number }
 
 export function ReviewSummary({ questions, answers, streak }: Props): ReactNode {
   const { translate } = useTranslation();
-  const router = useRouter();
   const correctCount = countCorrectAnswers(questions, answers);
   const missedCount = questions.length - correctCount;
   return (
@@ -21,10 +19,7 @@ export function ReviewSummary({ questions, answers, streak }: Props): ReactNode 
       contentClassName="justify-center"
       footer={
         <ScreenFooter>
-          <Button
-            label={translate("common.backToHome")}
-            onPress={() => router.dismissTo("/")}
-          />
+          <BackToHomeButton />
         </ScreenFooter>
       }
     >

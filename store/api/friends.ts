@@ -66,8 +66,6 @@ export const {
   useListFriendsQuery,
   useMarkCheersSeenMutation,
   useRemoveFriendMutation,
-  useReportUserMutation,
-  useSaveDeviceTokenMutation,
   useSendCheerMutation,
   useSendFriendRequestMutation,
   useUnblockUserMutation,

@@ -1,10 +1,10 @@
-import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Celebration } from "@/components/results/celebration";
 import { PointsCard } from "@/components/results/points-card";
 import { StreakCard } from "@/components/results/streak-card";
-import { Button } from "@/components/ui/button";
+import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { useAppSelector } from "@/hooks/redux";
@@ -14,7 +14,6 @@ import { selectUnsentAttemptCount } from "@/store/slices/attempts";
 
 export default function ResultsRoute(): ReactNode {
   const { translate } = useTranslation();
-  const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const result = useAppSelector((state) => state.quiz.latestResult);
   const home = useAppSelector(selectHomeView);
@@ -34,10 +33,7 @@ export default function ResultsRoute(): ReactNode {
     <Screen
       footer={
         <ScreenFooter>
-          <Button
-            label={translate("common.backToHome")}
-            onPress={() => router.dismissTo("/")}
-          />
+          <BackToHomeButton />
         </ScreenFooter>
       }
     >

@@ -69,12 +69,12 @@ async def serve_subscription(websocket: WebSocket, context: AppContext, hub: Eve
         # A sign-out before the subscription existed sent its event to nobody.
         await authenticate_socket(context, token)
         await websocket.send_text(SubscribedMessage().model_dump_json())
-        sending = asyncio.create_task(send_messages(websocket, subscription))
+        send_task = asyncio.create_task(send_messages(websocket, subscription))
         try:
             while (await websocket.receive())["type"] != "websocket.disconnect":
                 pass
         finally:
-            sending.cancel()
+            send_task.cancel()
 
 
 async def authenticate_socket(context: AppContext, token: str) -> Authentication:
