@@ -331,6 +331,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_identity_links_user_id"), "identity_links", ["user_id"], unique=False)
     op.create_table(
+        "league_departures",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["league_weeks.group_id"],
+            name=op.f("fk_league_departures_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_league_departures_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_league_departures")),
+    )
+    op.create_table(
         "league_members",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -842,6 +857,7 @@ def downgrade() -> None:
     op.drop_table("lessons")
     op.drop_index(op.f("ix_league_members_group_id"), table_name="league_members")
     op.drop_table("league_members")
+    op.drop_table("league_departures")
     op.drop_index(op.f("ix_identity_links_user_id"), table_name="identity_links")
     op.drop_table("identity_links")
     op.drop_index("uq_friendships_user_pair", table_name="friendships")
