@@ -102,7 +102,7 @@ async def test_new_user_completes_the_daily_loop_with_audio(
 async def test_no_dev_route_or_test_login_exists(release_directory, start_api):
     api = await start_api(directory=release_directory)
     paths = [route.path for router in DEV_ROUTERS for route in router.routes]
-    paths += [f"{CANNED_MODEL_PREFIX}/call-counts", "/docs", "/openapi.json"]
+    paths += [f"{CANNED_MODEL_PREFIX}/fault", "/docs", "/openapi.json"]
     logins = json.loads((PROJECT_DIRECTORY / "dev" / "test-logins.json").read_text()).values()
 
     # A route with another method would answer 405.
