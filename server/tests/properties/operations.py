@@ -11,6 +11,8 @@ from fastapi.routing import APIRoute
 from dayleaf.app import ROUTERS
 
 JSON_TYPE = "application/json"
+# Larger enumerations, such as topics and languages, select no code path.
+MAX_VARIED_ENUM_SIZE = 3
 
 
 @dataclass(frozen=True)
@@ -27,6 +29,15 @@ class Operation:
     path: str
     media_type: str | None
     fields: dict[str, Field]
+
+    def list_variants(self):
+        """Return overrides for each branch, such as each `store` that can verify a `proof`."""
+        return [{}] + [
+            {name: member}
+            for name, field in self.fields.items()
+            if len(members := field.schema.get("enum", [])) <= MAX_VARIED_ENUM_SIZE
+            for member in members[1:]
+        ]
 
     def build_request(self, client, values, headers):
         """Encode `values` without the client's own checks, which would stop hostile ones."""

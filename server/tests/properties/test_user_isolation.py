@@ -22,8 +22,6 @@ SELECT_ALL_ROWS = text(
         for name in sorted(load_metadata().tables.keys() - SHARED_TABLES)
     )
 )
-# Larger enumerations, such as topics, do not select what an id refers to.
-MAX_VARIED_ENUM_SIZE = 3
 
 
 @dataclass
@@ -84,19 +82,12 @@ def find_references(rows, row_ids):
 
 
 def list_overrides(operation, foreign_ids):
-    """Vary small enumerations too, since one such as `target_type` says what an id names."""
-    variants = [{}] + [
-        {name: member}
-        for name, field in operation.fields.items()
-        if len(members := field.schema.get("enum", [])) <= MAX_VARIED_ENUM_SIZE
-        for member in members
-    ]
     return [{}] + [
         variant | {name: foreign_id}
         for name, field in operation.fields.items()
         if field.schema.get("format") == "uuid"
         for foreign_id in sorted(foreign_ids)
-        for variant in variants
+        for variant in operation.list_variants()
     ]
 
 

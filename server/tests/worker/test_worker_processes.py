@@ -1,10 +1,6 @@
 """Runs the production entry point, `python -m dayleaf.worker`, on the system clock."""
 
-import asyncio
-import os
-import sys
 from datetime import UTC, datetime
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -14,7 +10,6 @@ from dayleaf.lessons.batches import BATCH_SIZE
 from dayleaf.lessons.models import Lesson, QuizQuestion
 from dayleaf.lessons.morning_run import create_morning_lessons
 from dayleaf.users.models import TopicChoice, User
-from dev.settings import DEV_DEFAULTS
 from tests.support.polling import wait_until
 
 USER_COUNT = 2 * BATCH_SIZE + 100
@@ -22,28 +17,6 @@ COUNT_BLOCKED_INSERTS = text(
     "SELECT count(*) FROM pg_locks WHERE relation = 'quiz_questions'::regclass AND NOT granted"
     " AND database = (SELECT oid FROM pg_database WHERE datname = current_database())"
 )
-
-
-@pytest.fixture
-async def start_worker(database_url, tmp_path):
-    values = DEV_DEFAULTS | {"database_url": database_url, "audio_directory": tmp_path}
-    environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
-    processes = []
-
-    async def start():
-        process = await asyncio.create_subprocess_exec(
-            *(sys.executable, "-m", "dayleaf.worker"),
-            cwd=Path(__file__).parents[2],
-            env=environment,
-        )
-        processes.append(process)
-        return process
-
-    yield start
-    for process in processes:
-        if process.returncode is None:
-            process.kill()
-        await process.wait()
 
 
 @pytest.fixture
@@ -90,13 +63,11 @@ async def test_two_workers_and_a_kill_leave_one_daily_lesson_per_user(
         await blocker.execute(text("LOCK TABLE quiz_questions IN SHARE MODE"))
         killed_worker, surviving_worker = await start_worker(), await start_worker()
         await wait_until(are_both_workers_mid_batch, timeout_seconds=90)
-        killed_worker.kill()
-        await killed_worker.wait()
+        await killed_worker.kill()
     await wait_until(has_survivor_finished)
     await wait_until(has_next_run_finished)
-    surviving_worker.terminate()
 
-    assert await surviving_worker.wait() == 0
+    assert await surviving_worker.terminate() == 0
     assert await count_lessons() == USER_COUNT
     assert await database.scalar(select(func.count(Lesson.user_id.distinct()))) == USER_COUNT
     assert await database.scalar(select(func.count(QuizQuestion.id))) == 4 * USER_COUNT
