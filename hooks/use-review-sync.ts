@@ -14,12 +14,9 @@ export function useReviewSync(): void {
   const { refetch } = useGetReviewQuery(undefined, { skip: !homeDate });
   useRetryingTask(homeDate !== undefined && reviewDate !== homeDate, refetch);
 
-  const request = useAppSelector(selectNextUnsentAnswer);
+  const answer = useAppSelector(selectNextUnsentAnswer);
   useRetryingTask(
-    request !== undefined,
-    useCallback(
-      () => request && dispatch(sendReviewAnswer(request)),
-      [dispatch, request],
-    ),
+    answer !== undefined,
+    useCallback(() => answer && dispatch(sendReviewAnswer(answer)), [dispatch, answer]),
   );
 }

@@ -10,15 +10,20 @@ export type ReviewAnswer = {
   isSent: boolean;
 };
 
+type AccountAnswer = Omit<ReviewAnswer, "isSent">;
+
 const initialState: { answers: ReviewAnswer[] } = { answers: [] };
 
+/** Accounts that received the same content share its question ids. */
 function findAnswer(
   answers: ReviewAnswer[],
-  { question_id, local_date }: ReviewAnswerRequest,
+  { userId, request }: AccountAnswer,
 ): ReviewAnswer | undefined {
   return answers.find(
-    ({ request }) =>
-      request.question_id === question_id && request.local_date === local_date,
+    (answer) =>
+      answer.userId === userId &&
+      answer.request.question_id === request.question_id &&
+      answer.request.local_date === request.local_date,
   );
 }
 
@@ -27,12 +32,12 @@ export const reviewAnswersSlice = createSlice({
   name: "reviewAnswers",
   initialState,
   reducers: {
-    reviewAnswered(state, { payload }: PayloadAction<Omit<ReviewAnswer, "isSent">>) {
-      if (!findAnswer(state.answers, payload.request)) {
+    reviewAnswered(state, { payload }: PayloadAction<AccountAnswer>) {
+      if (!findAnswer(state.answers, payload)) {
         state.answers.push({ ...payload, isSent: false });
       }
     },
-    reviewAnswerSent(state, { payload }: PayloadAction<ReviewAnswerRequest>) {
+    reviewAnswerSent(state, { payload }: PayloadAction<AccountAnswer>) {
       const answer = findAnswer(state.answers, payload);
       if (answer) {
         answer.isSent = true;
