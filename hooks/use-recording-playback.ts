@@ -1,5 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAudioPlayer, useAudioPlayerStatus, type AudioSource } from "expo-audio";
+import {
+  useAudioPlayer,
+  useAudioPlayerStatus,
+  type AudioPlayer,
+  type AudioSource,
+  type AudioStatus,
+} from "expo-audio";
 import { useEffect, useState } from "react";
 
 import { useTranslation } from "@/hooks/use-translation";
@@ -17,6 +23,18 @@ export const AUDIO_LOAD_TIMEOUT_MS = 15_000;
 // A player stops on a frame boundary, slightly before the reported duration.
 const END_TOLERANCE_SECONDS = 0.25;
 
+/** A local file can load between the first render and the subscription to status events. */
+function usePlayerStatus(player: AudioPlayer): AudioStatus {
+  const status = useAudioPlayerStatus(player);
+  const [durationAtMount, setDurationAtMount] = useState(0);
+  useEffect(() => setDurationAtMount(player.duration), [player]);
+
+  const wasLoadEventMissed = !status.duration && durationAtMount > 0;
+  return wasLoadEventMissed
+    ? { ...status, duration: durationAtMount, isLoaded: true }
+    : status;
+}
+
 /** Plays the recording at `source`. `title` is shown on the lock screen. */
 export function useRecordingPlayback(
   source: AudioSource,
@@ -26,7 +44,7 @@ export function useRecordingPlayback(
   const { translate } = useTranslation();
   const player = useAudioPlayer(source);
   const { currentTime, duration, playing, isLoaded, didJustFinish } =
-    useAudioPlayerStatus(player);
+    usePlayerStatus(player);
   const [hasFailed, setHasFailed] = useState(false);
   const isFocused = useIsFocused();
   const isReady = isLoaded && duration > 0;

@@ -21,6 +21,18 @@ export function createDeviceAudioCache(): AudioCache {
     return new File(directory, Paths.basename(url));
   }
 
+  async function storeFile(url: string): Promise<void> {
+    const download = new File(Paths.cache, `${randomUUID()}.part`);
+    await File.downloadFileAsync(url, download);
+    if (!isMp3Header(readHeader(download))) {
+      download.delete();
+      throw new Error(`The response from ${url} is not an MP3 file.`);
+    }
+    download.move(getFile(url));
+  }
+
+  const downloadsByUrl = new Map<string, Promise<void>>();
+
   return {
     async getLocalUri(url) {
       const file = getFile(url);
@@ -31,13 +43,11 @@ export function createDeviceAudioCache(): AudioCache {
       if (getFile(url).exists) {
         return;
       }
-      const download = new File(Paths.cache, `${randomUUID()}.part`);
-      await File.downloadFileAsync(url, download);
-      if (!isMp3Header(readHeader(download))) {
-        download.delete();
-        throw new Error(`The response from ${url} is not an MP3 file.`);
-      }
-      download.move(getFile(url));
+      const download =
+        downloadsByUrl.get(url) ??
+        storeFile(url).finally(() => downloadsByUrl.delete(url));
+      downloadsByUrl.set(url, download);
+      await download;
     },
 
     async retainAudio(urls) {

@@ -38,6 +38,7 @@ const getTimeline = () => screen.getByLabelText("Audio position");
 beforeEach(() => {
   jest.clearAllMocks();
   mockAudio.canLoad = true;
+  mockAudio.isLoadEventMissed = false;
 });
 
 describe("text", () => {
@@ -68,6 +69,14 @@ describe("recording", () => {
       interruptionMode: "doNotMix",
     });
     expect(getPlayer().lockScreenTitle).toBe("Why Roman roads still stand");
+  });
+
+  test("a recording that loads before the first status event can be played", async () => {
+    mockAudio.isLoadEventMissed = true;
+
+    await openLesson();
+
+    expect(screen.getByLabelText("Play")).toBeEnabled();
   });
 
   test("a speed change while paused stays paused", async () => {

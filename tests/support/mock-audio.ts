@@ -7,13 +7,16 @@ export const mockAudio = {
   /** The players of mounted components. */
   players: [] as MockAudioPlayer[],
   canLoad: true,
+  /** The source loads before the status hook has subscribed, so no event reports it. */
+  isLoadEventMissed: false,
 };
 
 class MockAudioPlayer {
+  readonly duration = mockAudio.canLoad ? DURATION_SECONDS : 0;
   status = {
     currentTime: 0,
-    duration: mockAudio.canLoad ? DURATION_SECONDS : 0,
-    isLoaded: mockAudio.canLoad,
+    duration: mockAudio.isLoadEventMissed ? 0 : this.duration,
+    isLoaded: mockAudio.canLoad && !mockAudio.isLoadEventMissed,
     playing: false,
     didJustFinish: false,
   };
