@@ -84,6 +84,19 @@ module.exports = defineConfig([
     rules: restrictImports({ paths: [NATIVE_PRIMITIVES], upperLayers: ["app"] }),
   },
   {
+    files: ["app/**", "components/**", "hooks/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "Use router.navigate; on a double tap, push opens the screen twice.",
+        },
+      ],
+    },
+  },
+  {
     files: ["store/**"],
     rules: restrictImports({ upperLayers: ["app", "components", "hooks"] }),
   },

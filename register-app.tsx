@@ -1,11 +1,11 @@
 import "./global.css";
 
 import { registerRootComponent } from "expo";
-import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment, type ComponentType, type ReactNode } from "react";
 
 import { AppProviders } from "@/components/app/app-providers";
+import { AppRouter } from "@/components/app/app-router";
 import type { Services } from "@/services";
 import { createStore, startStore } from "@/store";
 
@@ -29,7 +29,7 @@ export function registerApp(
     return (
       <AppProviders services={services} store={store}>
         <Wrapper>
-          <ExpoRoot context={routes} />
+          <AppRouter context={routes} />
         </Wrapper>
       </AppProviders>
     );

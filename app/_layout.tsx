@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { AccountTasks } from "@/components/app/account-tasks";
 import { DirectionRestart } from "@/components/app/direction-restart";
+import { TimeZoneRestart } from "@/components/app/time-zone-restart";
 import { WidgetSync } from "@/components/app/widget-sync";
 import { PasswordPrompt } from "@/components/auth/password-prompt";
 import { NotificationTasks } from "@/components/notifications/notification-tasks";
@@ -71,6 +72,7 @@ export default function RootLayout(): ReactNode {
       <PasswordPrompt />
       <WidgetSync />
       <DirectionRestart />
+      <TimeZoneRestart />
     </ThemeProvider>
   );
 }

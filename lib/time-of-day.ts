@@ -3,9 +3,12 @@ import type { Language } from "@/store/api/generated";
 /** A wall-clock time as `HH:MM`. */
 export type TimeOfDay = string;
 
-/** The date is fixed, because on the day of a clock change some times do not exist. */
+/**
+ * The day is fixed, because on the day of a clock change some times do not exist. The year is
+ * the current one, because Hermes, unlike the system's picker, ignores a zone's past offsets.
+ */
 export function convertTimeToDate(time: TimeOfDay): Date {
-  return new Date(`2001-01-15T${time}:00`);
+  return new Date(`${new Date().getFullYear()}-01-15T${time}:00`);
 }
 
 export function convertDateToTime(date: Date): TimeOfDay {

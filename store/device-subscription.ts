@@ -1,7 +1,7 @@
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
 import type { Connectivity } from "@/services/connectivity";
-import type { AppDispatch } from "@/store";
+import type { AppStore } from "@/store";
 import { baseApi } from "@/store/api/base";
 import {
   calendarRead,
@@ -13,28 +13,33 @@ const CALENDAR_CHECK_INTERVAL_MS = 15_000;
 
 /** Mirrors the network, the app state and the date into the store. Returns the unsubscriber. */
 export function subscribeToDevice(
-  dispatch: AppDispatch,
+  { dispatch, getState }: AppStore,
   connectivity: Connectivity,
 ): () => void {
   const { onFocus, onFocusLost, onOffline, onOnline } = baseApi.internalActions;
 
-  let wasOnline = true;
-  const unsubscribeFromConnectivity = connectivity.subscribe((isOnline) => {
-    if (isOnline !== wasOnline) {
-      wasOnline = isOnline;
+  function reportConnectivity(isOnline: boolean): void {
+    if (isOnline !== getState().device.isOnline) {
       dispatch(connectivityChanged(isOnline));
       dispatch(isOnline ? onOnline() : onOffline());
     }
-  });
+  }
 
-  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+  function reportAppState(appState: AppStateStatus): void {
     // "inactive" is a system dialog or the app switcher over a visible app.
     if (appState !== "inactive") {
       dispatch(calendarRead());
       dispatch(foregroundChanged(appState === "active"));
       dispatch(appState === "active" ? onFocus() : onFocusLost());
     }
-  });
+  }
+
+  const unsubscribeFromConnectivity = connectivity.subscribe(reportConnectivity);
+  const appStateSubscription = AppState.addEventListener("change", reportAppState);
+  // The store outlives an Android activity, and the next one is active before it mounts the UI.
+  if (!getState().device.isForeground) {
+    reportAppState(AppState.currentState);
+  }
 
   const calendarTimer = setInterval(
     () => dispatch(calendarRead()),

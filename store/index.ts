@@ -8,7 +8,7 @@ import { persistStore } from "redux-persist";
 
 import type { Services } from "@/services";
 import { baseApi } from "@/store/api/base";
-import { alignLayoutDirection } from "@/store/direction-thunks";
+import { alignLayoutDirection } from "@/store/restart-thunks";
 import { createRootReducer } from "@/store/reducer";
 import { sessionEnded } from "@/store/session-actions";
 import { restoreSession } from "@/store/session-thunks";

@@ -37,7 +37,7 @@ export default function SignUpScreen(): ReactNode {
         label={translate("auth.usePassword")}
         variant="secondary"
         icon="key-outline"
-        onPress={() => router.push({ pathname: "/password", params: { email } })}
+        onPress={() => router.navigate({ pathname: "/password", params: { email } })}
       />
       <LegalNotice />
     </Screen>

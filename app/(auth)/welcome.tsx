@@ -22,12 +22,12 @@ export default function WelcomeScreen(): ReactNode {
         <ScreenFooter>
           <Button
             label={translate("welcome.tryLesson")}
-            onPress={() => router.push("/sample")}
+            onPress={() => router.navigate("/sample")}
           />
           <Button
             label={translate("welcome.signUpOrSignIn")}
             variant="secondary"
-            onPress={() => router.push("/sign-up")}
+            onPress={() => router.navigate("/sign-up")}
           />
         </ScreenFooter>
       }

@@ -27,7 +27,7 @@ export default function ProgressScreen(): ReactNode {
             icon="library"
             variant="tinted"
             isCompact
-            onPress={() => router.push("/library")}
+            onPress={() => router.navigate("/library")}
           />
         }
       />

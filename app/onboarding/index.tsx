@@ -23,7 +23,7 @@ export default function TopicPickerScreen(): ReactNode {
 
   function openProfileStep(): void {
     const params = { topics: topicKeys.join(), reminderTime };
-    router.push({ pathname: "/onboarding/profile", params });
+    router.navigate({ pathname: "/onboarding/profile", params });
   }
 
   return (

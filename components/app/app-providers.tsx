@@ -24,10 +24,7 @@ function LaunchGate({ children }: { children: ReactNode }): ReactNode {
 type Props = { services: Services; store: AppStore; children: ReactNode };
 
 export function AppProviders({ services, store, children }: Props): ReactNode {
-  useEffect(
-    () => subscribeToDevice(store.dispatch, services.connectivity),
-    [store, services],
-  );
+  useEffect(() => subscribeToDevice(store, services.connectivity), [store, services]);
   return (
     <ServicesContext value={services}>
       <Provider store={store}>

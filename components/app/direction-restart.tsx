@@ -1,5 +1,5 @@
-import { usePathname, useRouter } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { usePathname } from "expo-router";
+import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
@@ -9,42 +9,32 @@ import { useServices } from "@/hooks/use-services";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
 import { getDirection, LANGUAGE_NAMES } from "@/lib/languages";
-import { restartForLanguage } from "@/store/direction-thunks";
-import { resumePathOpened } from "@/store/slices/preferences";
+import { restartApp } from "@/store/restart-thunks";
 
 /**
  * Announces the restart when the account's language, set on another phone, needs the other
- * direction. After any such restart, reopens the screen that the user was on.
+ * direction.
  */
 export function DirectionRestart(): ReactNode {
   const { translate, language } = useTranslation();
   const { layoutDirection } = useServices();
   const dispatch = useAppDispatch();
-  const router = useRouter();
   const pathname = usePathname();
-  const { restartDirection, resumePath } = useAppSelector((state) => state.preferences);
-  const [resumePathAtLaunch] = useState(resumePath);
+  const restartDirection = useAppSelector((state) => state.preferences.restartDirection);
   const direction = getDirection(language);
-
-  useEffect(() => {
-    if (resumePathAtLaunch) {
-      dispatch(resumePathOpened());
-      router.navigate(resumePathAtLaunch);
-    }
-  }, [dispatch, router, resumePathAtLaunch]);
 
   if (direction === layoutDirection.getDirection() || direction === restartDirection) {
     return null;
   }
-  const restartApp = () => void dispatch(restartForLanguage(pathname));
+  const confirmRestart = () => void dispatch(restartApp(pathname));
   return (
-    <Sheet title={translate("preferences.restartTitle")} onClose={restartApp}>
+    <Sheet title={translate("preferences.restartTitle")} onClose={confirmRestart}>
       <Text color="muted-foreground">
         {translate("preferences.restartMessage", {
           name: isolateText(LANGUAGE_NAMES[language]),
         })}
       </Text>
-      <Button label={translate("preferences.restartNow")} onPress={restartApp} />
+      <Button label={translate("preferences.restartNow")} onPress={confirmRestart} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -19,6 +19,9 @@ const TABS = [
 /** The longest five labels fill this width at a text scale of 1. */
 const LABELS_WIDTH = 320;
 
+// iOS has no trait for "tab", so VoiceOver would read the tabs as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { translate } = useTranslation();
   const friendNewsCount = useFriendNewsCount();
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityLabel={
               hasNews

@@ -26,7 +26,10 @@ export function EmailForm({ email, purpose, onEmailChange }: Props): ReactNode {
   const router = useRouter();
 
   function openCodeScreen(): void {
-    router.push({ pathname: "/enter-code", params: { email: normalizeEmail(email) } });
+    router.navigate({
+      pathname: "/enter-code",
+      params: { email: normalizeEmail(email) },
+    });
   }
 
   const request = useAsyncAction(async () => {

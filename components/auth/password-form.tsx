@@ -91,7 +91,9 @@ export function PasswordForm({ initialEmail }: { initialEmail: string }): ReactN
         <Button
           label={translate("auth.forgotPassword")}
           variant="link"
-          onPress={() => router.push({ pathname: "/forgot-password", params: { email } })}
+          onPress={() =>
+            router.navigate({ pathname: "/forgot-password", params: { email } })
+          }
         />
       )}
     </>

@@ -79,7 +79,7 @@ export function FriendList({ data, heading, onRefresh }: Props): ReactNode {
       <Button
         label={translate("friends.block.listTitle")}
         variant="link"
-        onPress={() => router.push("/blocked-people")}
+        onPress={() => router.navigate("/blocked-people")}
       />
     </View>
   );

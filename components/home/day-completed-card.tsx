@@ -39,7 +39,7 @@ export function DayCompletedCard({ variant, streak, children }: Props): ReactNod
         <Button
           label={translate("home.seePremium")}
           variant="link"
-          onPress={() => router.push("/premium")}
+          onPress={() => router.navigate("/premium")}
         />
       )}
     </HeroCard>

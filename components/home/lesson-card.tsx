@@ -43,7 +43,7 @@ export function LessonCard({ lesson }: { lesson: LessonSummary }): ReactNode {
         )}
         <Button
           label={translate(isQuizStarted ? "home.continueLesson" : "home.startLesson")}
-          onPress={() => router.push(`/lessons/${lesson.id}`)}
+          onPress={() => router.navigate(`/lessons/${lesson.id}`)}
         />
       </View>
     </View>

@@ -29,7 +29,7 @@ export function LessonRow({ lesson }: Props): ReactNode {
   return (
     <Touchable
       accessibilityLabel={`${lesson.title}, ${detail}`}
-      onPress={() => router.push(`/lessons/${lesson.id}`)}
+      onPress={() => router.navigate(`/lessons/${lesson.id}`)}
       className={`${CARD_CLASS_NAME} flex-row items-center gap-3 px-4 py-3`}
     >
       <Icon

@@ -37,7 +37,7 @@ export const LibraryRow = memo(function LibraryRow({
   return (
     <Touchable
       accessibilityLabel={[lesson.title, topic, date, status].join(", ")}
-      onPress={() => router.push(`/lessons/${lesson.id}`)}
+      onPress={() => router.navigate(`/lessons/${lesson.id}`)}
       className={`${CARD_CLASS_NAME} flex-row items-center gap-3 px-4 py-3`}
     >
       {!isSingleColumn && <TopicBadge topicKey={lesson.topic_key} />}

@@ -10,7 +10,7 @@ import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
 import { getDirection, LANGUAGE_NAMES, LANGUAGES } from "@/lib/languages";
 import type { Language } from "@/store/api/generated";
-import { restartForLanguage } from "@/store/direction-thunks";
+import { restartApp } from "@/store/restart-thunks";
 import { languageChosen } from "@/store/slices/preferences";
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -38,7 +38,7 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
           confirmLabel={translate("preferences.restartNow")}
           onConfirm={() => {
             dispatch(languageChosen(languageToConfirm));
-            void dispatch(restartForLanguage(pathname));
+            void dispatch(restartApp(pathname));
             onClose();
           }}
           onCancel={() => setLanguageToConfirm(null)}

@@ -16,7 +16,7 @@ export function PremiumRow(): ReactNode {
         icon="sparkles"
         label={translate("premium.title")}
         detail={translate(isPremium ? "premium.row.active" : "premium.row.free")}
-        onPress={() => router.push("/premium")}
+        onPress={() => router.navigate("/premium")}
       />
     </RowGroup>
   );

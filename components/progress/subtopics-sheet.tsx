@@ -30,7 +30,7 @@ export function SubtopicsSheet({ topic, onClose }: Props): ReactNode {
 
   function openScreen(path: Href): void {
     onClose();
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

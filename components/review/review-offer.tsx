@@ -38,7 +38,7 @@ export function ReviewOffer(): ReactNode {
         label={translate(count < questions.length ? "review.continue" : "review.start")}
         variant="tinted"
         isCompact
-        onPress={() => router.push("/review")}
+        onPress={() => router.navigate("/review")}
       />
     </Card>
   );

@@ -24,7 +24,7 @@ export function AccountSection(): ReactNode {
             user.has_password ? "settings.changePassword" : "settings.addPassword",
           )}
           detail={translate("settings.passwordDetail")}
-          onPress={() => router.push("/account/confirm-email?purpose=new_password")}
+          onPress={() => router.navigate("/account/confirm-email?purpose=new_password")}
         />
         <Row
           icon="download"
@@ -40,7 +40,7 @@ export function AccountSection(): ReactNode {
           icon="trash"
           label={translate("settings.deleteAccount")}
           isDestructive
-          onPress={() => router.push("/account/delete")}
+          onPress={() => router.navigate("/account/delete")}
         />
       </RowGroup>
       {isExporting && <DataExportSheet onClose={() => setIsExporting(false)} />}

@@ -32,7 +32,7 @@ export function LearningSection(): ReactNode {
               ? translate("settings.topicCount", { total: topicNames.length })
               : topicNames.join(", ")
           }
-          onPress={() => router.push("/account/topics")}
+          onPress={() => router.navigate("/account/topics")}
         />
         <Row
           icon="globe-outline"

@@ -50,7 +50,7 @@ export function ProfileSection(): ReactNode {
             label={translate("settings.confirmEmail")}
             variant="secondary"
             isCompact
-            onPress={() => router.push("/account/confirm-email")}
+            onPress={() => router.navigate("/account/confirm-email")}
           />
         </Notice>
       )}

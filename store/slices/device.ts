@@ -16,6 +16,7 @@ type Calendar = {
 };
 
 type DeviceState = Calendar & {
+  launchTimeZone: string;
   isLaunched: boolean;
   isOnline: boolean;
   isForeground: boolean;
@@ -35,6 +36,7 @@ export const deviceSlice = createSlice({
   name: "device",
   initialState: (): DeviceState => ({
     ...readCalendar(),
+    launchTimeZone: getDeviceTimeZone(),
     isLaunched: false,
     isOnline: true,
     isForeground: true,

@@ -140,7 +140,7 @@ test("a live event updates the count on the Friends tab", async () => {
   act(() => phone.Socket.instances[0].emitMessage({ type: "friend_request_received" }));
   await advanceTime();
 
-  expect(screen.getByRole("tab", { name: "Friends, 1 new" })).toBeVisible();
+  expect(screen.getByLabelText("Friends, 1 new")).toBeVisible();
 });
 
 test("tapping a cheer notification opens Friends", async () => {

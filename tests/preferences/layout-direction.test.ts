@@ -1,4 +1,4 @@
-import { restartForLanguage } from "@/store/direction-thunks";
+import { restartApp } from "@/store/restart-thunks";
 import { startSession } from "@/store/session-thunks";
 import { languageChosen } from "@/store/slices/preferences";
 
@@ -8,7 +8,7 @@ import { TestPhone } from "../support/test-phone";
 async function switchToHebrew(phone) {
   const store = await phone.launchStore();
   store.dispatch(languageChosen("he"));
-  await store.dispatch(restartForLanguage("/settings"));
+  await store.dispatch(restartApp("/settings"));
 }
 
 test("a restart that leaves the direction unchanged is not repeated", async () => {

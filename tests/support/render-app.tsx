@@ -1,8 +1,8 @@
 import { act, render } from "@testing-library/react-native";
-import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/app/app-providers";
+import { AppRouter } from "@/components/app/app-router";
 
 import { TestPhone } from "./test-phone";
 
@@ -26,7 +26,7 @@ export async function renderApp(phone = new TestPhone(), initialUrl = "/") {
   const { store, wrapper } = await createWrapper(phone);
   // renderRouter would replace the test's fake clock with one at the real time.
   const view = render(
-    <ExpoRoot context={getMockContext("./app")} location={initialUrl} />,
+    <AppRouter context={getMockContext("./app")} location={initialUrl} />,
     { wrapper },
   );
   await advanceTime();

@@ -4,7 +4,7 @@ import { flushPersistedState } from "@/store/persistence";
 import { restartRequested, restartSucceeded } from "@/store/slices/preferences";
 
 /** Restarts the app in the direction of its language, and then opens `resumePath`. */
-export function restartForLanguage(resumePath: string | null): AppThunk<Promise<void>> {
+export function restartApp(resumePath: string | null): AppThunk<Promise<void>> {
   return async (dispatch, getState, { layoutDirection }) => {
     const direction = getDirection(getState().preferences.language);
     dispatch(restartRequested({ direction, resumePath }));
@@ -21,7 +21,7 @@ export function alignLayoutDirection(): AppThunk<Promise<void>> {
     if (direction === layoutDirection.getDirection()) {
       dispatch(restartSucceeded());
     } else if (direction !== restartDirection) {
-      await dispatch(restartForLanguage(null));
+      await dispatch(restartApp(null));
     }
   };
 }
