@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dayleaf.attempts.models import Attempt
+from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.attempts.queries import select_weekly_points
 from dayleaf.attempts.rules import calculate_points, count_correct_answers
 from dayleaf.attempts.schemas import AttemptRequest, AttemptResponse
@@ -19,8 +19,8 @@ from dayleaf.leagues.membership import record_league_points
 from dayleaf.lessons.models import Lesson, LessonStatus, QuizQuestion
 from dayleaf.lessons.queries import CAN_EARN_POINTS
 from dayleaf.review.scheduling import schedule_first_reviews
+from dayleaf.statements import execute_without_orm
 from dayleaf.users.locking import lock_user
-from dayleaf.users.models import User
 
 # Everything that scoring needs, in one round trip.
 SELECT_QUIZ = (
@@ -34,10 +34,12 @@ SELECT_QUIZ = (
         .label("correct_indexes"),
         select_weekly_points(Lesson.user_id, bindparam("week_start")).label("weekly_points"),
         Attempt,
+        Streak,
     )
     .outerjoin_from(
         Lesson, Attempt, (Attempt.id == bindparam("attempt_id")) & (Attempt.lesson_id == Lesson.id)
     )
+    .outerjoin(Streak, Streak.user_id == Lesson.user_id)
     .where(Lesson.id == bindparam("lesson_id"), Lesson.user_id == bindparam("user_id"))
 )
 
@@ -45,14 +47,13 @@ COMPLETE_LESSON = (
     update(Lesson)
     .where(Lesson.id == bindparam("lesson_id"))
     .values(completed_at=bindparam("completion_time"), correct_count=bindparam("score"))
-    .execution_options(synchronize_session=False)
 )
 
 
 async def submit_attempt(
-    database: AsyncSession, user: User, body: AttemptRequest, current_time: datetime
+    database: AsyncSession, user_id: UUID, body: AttemptRequest, current_time: datetime
 ) -> AttemptResponse:
-    await lock_user(database, user.id)
+    user = await lock_user(database, user_id)
     week_start = get_week_start(current_time)
     result = await database.execute(
         SELECT_QUIZ,
@@ -96,7 +97,7 @@ async def submit_attempt(
             await record_league_points(database, user, week_start)
         weekly_points += points
 
-    streak = await record_completed_date(database, user.id, attempt.local_date)
+    streak = await record_completed_date(database, user.id, quiz.Streak, attempt.local_date)
     return AttemptResponse(
         id=attempt.id,
         points=attempt.points,
@@ -128,7 +129,8 @@ async def store_attempt(database: AsyncSession, attempt: Attempt) -> None:
     except IntegrityError:
         raise ApiError(ErrorCode.ATTEMPT_CONFLICT, "id belongs to another attempt") from None
     if not attempt.is_retake:
-        await database.execute(
+        await execute_without_orm(
+            database,
             COMPLETE_LESSON,
             {
                 "lesson_id": attempt.lesson_id,

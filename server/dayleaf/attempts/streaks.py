@@ -27,10 +27,9 @@ def build_streak_response(streak: StreakState, today: date) -> StreakResponse:
 
 
 async def record_completed_date(
-    database: AsyncSession, user_id: UUID, completed_date: date
+    database: AsyncSession, user_id: UUID, row: Streak | None, completed_date: date
 ) -> StreakState:
-    """Update the streak for a stored attempt. The caller holds the user's lock."""
-    row = await database.get(Streak, user_id)
+    """Update the streak for a stored attempt. `row` was loaded under the user's lock."""
     if row is None:
         row = Streak(user_id=user_id, current=1, best=1, last_completed_date=completed_date)
         database.add(row)

@@ -4,7 +4,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from dayleaf.auth.sessions import Authentication, authenticate_token
+from dayleaf.auth.sessions import Authentication, Caller, authenticate_caller, authenticate_token
 from dayleaf.dependencies import Database, get_context
 from dayleaf.users.models import User
 
@@ -29,6 +29,20 @@ async def get_current_user(authentication: CurrentSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_caller(
+    credentials: BearerCredentials, connection: HTTPConnection, database: Database
+) -> Caller:
+    context = await get_context(connection)
+    current_time = context.services.clock.get_current_time()
+    return await authenticate_caller(
+        database, context.settings, credentials.credentials, current_time
+    )
+
+
+# Cheaper than CurrentUser, for a route that needs only the user's id and time zone.
+CurrentCaller = Annotated[Caller, Depends(get_current_caller)]
 
 
 async def get_optional_session(

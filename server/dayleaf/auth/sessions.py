@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Row, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.auth.models import UserSession
@@ -13,6 +14,7 @@ from dayleaf.auth.settings import SessionSettings
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.events.publisher import publish_event
 from dayleaf.events.schemas import SessionRevokedEvent
+from dayleaf.statements import execute_without_orm
 from dayleaf.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -20,11 +22,25 @@ SESSION_LIFETIME = timedelta(days=180)
 USE_RECORDING_INTERVAL = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
 
+# Has the user's `id` and the session's `last_used_at`.
+SessionRow = Row[*tuple[Any, ...]]
+
 SELECT_SESSION_USER = (
-    select(User, UserSession.last_used_at)
+    select(User, User.id, UserSession.last_used_at)
     .join(UserSession, UserSession.user_id == User.id)
     .where(UserSession.id == bindparam("session_id"))
 )
+SELECT_SESSION_CALLER = SELECT_SESSION_USER.with_only_columns(
+    User.id, User.timezone, UserSession.last_used_at
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The columns of the signed-in user that most reads need."""
+
+    id: UUID
+    timezone: str
 
 
 @dataclass(frozen=True)
@@ -76,11 +92,29 @@ async def authenticate_token(
     """Return the token's user, or raise `unauthenticated`. Call it before any other write."""
     session_id = decode_session_token(settings, token)
     row = (await database.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
+    row = await accept_session(database, session_id, row, current_time)
+    return Authentication(row.User, session_id)
+
+
+async def authenticate_caller(
+    database: AsyncSession, settings: SessionSettings, token: str, current_time: datetime
+) -> Caller:
+    """Do what `authenticate_token` does, without the cost of loading a `User`."""
+    session_id = decode_session_token(settings, token)
+    result = await execute_without_orm(database, SELECT_SESSION_CALLER, {"session_id": session_id})
+    row = await accept_session(database, session_id, result.one_or_none(), current_time)
+    return Caller(row.id, row.timezone)
+
+
+async def accept_session(
+    database: AsyncSession, session_id: UUID, row: SessionRow | None, current_time: datetime
+) -> SessionRow:
+    """Return `row` if its session is valid, and record the use."""
     if row is None or current_time - row.last_used_at >= SESSION_LIFETIME:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session has expired or was revoked")
     if current_time - row.last_used_at >= USE_RECORDING_INTERVAL:
-        await record_session_use(database, row.User.id, session_id, current_time)
-    return Authentication(row.User, session_id)
+        await record_session_use(database, row.id, session_id, current_time)
+    return row
 
 
 async def record_session_use(

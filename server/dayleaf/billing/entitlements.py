@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Exists, SQLColumnExpression, exists, or_, select
+from sqlalchemy import DateTime, Exists, SQLColumnExpression, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.billing.models import Entitlement
+from dayleaf.statements import USER_ID
 
 
 def select_is_premium(
@@ -18,5 +19,10 @@ def select_is_premium(
     )
 
 
+IS_PREMIUM = select_is_premium(USER_ID, bindparam("current_time", type_=DateTime(timezone=True)))
+SELECT_IS_PREMIUM = select(IS_PREMIUM)
+
+
 async def has_premium(database: AsyncSession, user_id: UUID, current_time: datetime) -> bool:
-    return bool(await database.scalar(select(select_is_premium(user_id, current_time))))
+    parameters = {"user_id": user_id, "current_time": current_time}
+    return bool(await database.scalar(SELECT_IS_PREMIUM, parameters))

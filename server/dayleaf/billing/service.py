@@ -5,7 +5,7 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dayleaf.billing.entitlements import select_is_premium
+from dayleaf.billing.entitlements import IS_PREMIUM
 from dayleaf.billing.limits import MAX_EXTRA_LESSONS_PER_DAY, MAX_QUESTIONS_PER_LESSON
 from dayleaf.billing.models import Entitlement, EntitlementSource
 from dayleaf.billing.purchases import PurchaseRefusedError, record_purchase
@@ -18,11 +18,16 @@ from dayleaf.integrations.subscription_store import (
     SubscriptionStore,
 )
 from dayleaf.rate_limits.service import RateLimit, consume_rate_limit
+from dayleaf.statements import USER_ID
 
 logger = structlog.get_logger()
 
 # Each Play verification spends the app's daily API quota.
 PURCHASE_LIMIT = RateLimit("purchase", 120, timedelta(hours=1))
+
+SELECT_ACTIVE_ENTITLEMENT = select(Entitlement).where(
+    Entitlement.user_id == USER_ID, IS_PREMIUM.correlate(None)
+)
 
 
 def get_store(context: AppContext, source: EntitlementSource) -> SubscriptionStore:
@@ -36,10 +41,7 @@ async def load_premium_status(
     context: AppContext, database: AsyncSession, user_id: UUID, current_time: datetime
 ) -> PremiumStatusResponse:
     entitlement = await database.scalar(
-        select(Entitlement).where(
-            Entitlement.user_id == user_id,
-            select_is_premium(user_id, current_time).correlate(None),
-        )
+        SELECT_ACTIVE_ENTITLEMENT, {"user_id": user_id, "current_time": current_time}
     )
     # Premium is not sold while the companion has no language model to answer with.
     stores = list(context.services.subscription_stores) if context.services.can_generate else []

@@ -5,13 +5,19 @@ from datetime import datetime
 from itertools import pairwise
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.billing.limits import MAX_QUESTIONS_PER_LESSON
 from dayleaf.chat.models import ChatMessage, ChatRole
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.lessons.models import Lesson, LessonStatus
+
+SELECT_MESSAGES = (
+    select(ChatMessage)
+    .where(ChatMessage.lesson_id == bindparam("lesson_id"))
+    .order_by(ChatMessage.order)
+)
 
 
 @dataclass
@@ -52,9 +58,7 @@ async def load_conversation(database: AsyncSession, user_id: UUID, lesson_id: UU
         raise ApiError(ErrorCode.NOT_FOUND, f"lesson {lesson_id} does not exist")
     if lesson.status is not LessonStatus.READY:
         raise ApiError(ErrorCode.LESSON_NOT_READY, f"lesson {lesson_id} is {lesson.status}")
-    messages = await database.scalars(
-        select(ChatMessage).where(ChatMessage.lesson_id == lesson_id).order_by(ChatMessage.order)
-    )
+    messages = await database.scalars(SELECT_MESSAGES, {"lesson_id": lesson_id})
     return Conversation(lesson, list(messages))
 
 

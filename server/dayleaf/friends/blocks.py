@@ -9,7 +9,15 @@ from dayleaf.friends.friendships import delete_friendship
 from dayleaf.friends.locking import lock_user_pair
 from dayleaf.friends.models import Block
 from dayleaf.friends.schemas import UserSummary
+from dayleaf.statements import USER_ID, execute_without_orm
 from dayleaf.users.models import User
+
+SELECT_BLOCKED_USERS = (
+    select(User.id.label("user_id"), User.display_name)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == USER_ID)
+    .order_by(Block.created_at.desc(), User.id)
+)
 
 
 async def create_block(
@@ -32,10 +40,5 @@ async def delete_block(database: AsyncSession, blocker_id: UUID, blocked_id: UUI
 
 
 async def load_blocked_users(database: AsyncSession, blocker_id: UUID) -> list[UserSummary]:
-    rows = await database.execute(
-        select(User.id.label("user_id"), User.display_name)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker_id)
-        .order_by(Block.created_at.desc(), User.id)
-    )
+    rows = await execute_without_orm(database, SELECT_BLOCKED_USERS, {"user_id": blocker_id})
     return [UserSummary.model_validate(row) for row in rows]

@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select, update
+from sqlalchemy import Select, SQLColumnExpression, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.clock import get_local_date
@@ -15,12 +15,24 @@ from dayleaf.friends.queries import select_friend_ids
 from dayleaf.friends.schemas import ReceivedCheer
 from dayleaf.friends.translations import CATALOG
 from dayleaf.notifications.queue import enqueue_push
+from dayleaf.statements import USER_ID, execute_without_orm
 from dayleaf.users.models import User
 
 CHEER_RETENTION = timedelta(days=14)
 
+LATEST_CHEER_TIME = func.max(Cheer.created_at).label("created_at")
+SELECT_UNSEEN_CHEERS = (
+    select(User.id.label("user_id"), User.display_name, LATEST_CHEER_TIME)
+    .join(Cheer, Cheer.from_id == User.id)
+    .where(Cheer.to_id == USER_ID, ~Cheer.is_seen, User.id.in_(select_friend_ids(USER_ID)))
+    .group_by(User.id)
+    .order_by(LATEST_CHEER_TIME.desc(), User.id)
+)
 
-def select_cheered_ids(sender_id: UUID, today: date) -> Select[UUID]:
+
+def select_cheered_ids(
+    sender_id: UUID | SQLColumnExpression[UUID], today: date | SQLColumnExpression[date]
+) -> Select[UUID]:
     """Select whom the sender cannot cheer today. A later date remains after westward travel."""
     return select(Cheer.to_id).where(Cheer.from_id == sender_id, Cheer.date >= today)
 
@@ -54,14 +66,7 @@ async def create_cheer(
 
 
 async def load_unseen_cheers(database: AsyncSession, user_id: UUID) -> list[ReceivedCheer]:
-    created_at = func.max(Cheer.created_at).label("created_at")
-    rows = await database.execute(
-        select(User.id.label("user_id"), User.display_name, created_at)
-        .join(Cheer, Cheer.from_id == User.id)
-        .where(Cheer.to_id == user_id, ~Cheer.is_seen, User.id.in_(select_friend_ids(user_id)))
-        .group_by(User.id)
-        .order_by(created_at.desc(), User.id)
-    )
+    rows = await execute_without_orm(database, SELECT_UNSEEN_CHEERS, {"user_id": user_id})
     return [ReceivedCheer.model_validate(row) for row in rows]
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.attempts.models import Streak
@@ -14,29 +14,51 @@ from dayleaf.friends.cheers import select_cheered_ids
 from dayleaf.friends.models import Friendship, FriendshipStatus
 from dayleaf.friends.queries import match_participant, select_friend_ids, select_other_user_id
 from dayleaf.friends.schemas import Friend, FriendRequest
+from dayleaf.statements import USER_ID, execute_without_orm
 from dayleaf.users.models import User
 
 MAX_LISTED_REQUEST_COUNT = 400
 
+WEEKLY_POINTS = select_weekly_points(User.id, bindparam("week_start")).label("weekly_points")
+SELECT_FRIENDS = (
+    select(
+        User.id,
+        User.display_name,
+        User.timezone,
+        func.coalesce(Streak.current, 0),
+        Streak.last_completed_date,
+        WEEKLY_POINTS,
+        User.id.not_in(select_cheered_ids(USER_ID, bindparam("today"))),
+    )
+    .outerjoin(Streak, Streak.user_id == User.id)
+    .where(User.id.in_(select_friend_ids(USER_ID)))
+    .order_by(WEEKLY_POINTS.desc(), User.display_name, User.id)
+)
+IS_PENDING = Friendship.status == FriendshipStatus.PENDING
+SELECT_PENDING_REQUESTS = (
+    select(
+        Friendship.id,
+        Friendship.status,
+        User.id.label("user_id"),
+        User.display_name,
+        (Friendship.addressee_id == USER_ID).label("is_incoming"),
+    )
+    .join(User, User.id == select_other_user_id(USER_ID))
+    .where(match_participant(USER_ID), IS_PENDING)
+    .order_by(Friendship.created_at.desc(), Friendship.id)
+    .limit(MAX_LISTED_REQUEST_COUNT)
+)
+COUNT_INCOMING_REQUESTS = select(func.count()).where(Friendship.addressee_id == USER_ID, IS_PENDING)
+
 
 async def load_friends(database: AsyncSession, user: User, current_time: datetime) -> list[Friend]:
     """Return the user's friends, with the most weekly points first."""
-    today = get_local_date(current_time, user.timezone)
-    points = select_weekly_points(User.id, get_week_start(current_time)).label("weekly_points")
-    rows = await database.execute(
-        select(
-            User.id,
-            User.display_name,
-            User.timezone,
-            func.coalesce(Streak.current, 0),
-            Streak.last_completed_date,
-            points,
-            User.id.not_in(select_cheered_ids(user.id, today)),
-        )
-        .outerjoin(Streak, Streak.user_id == User.id)
-        .where(User.id.in_(select_friend_ids(user.id)))
-        .order_by(points.desc(), User.display_name, User.id)
-    )
+    parameters = {
+        "user_id": user.id,
+        "today": get_local_date(current_time, user.timezone),
+        "week_start": get_week_start(current_time),
+    }
+    rows = await execute_without_orm(database, SELECT_FRIENDS, parameters)
     return [
         Friend(
             user_id=friend_id,
@@ -55,19 +77,7 @@ async def load_pending_requests(
     database: AsyncSession, user_id: UUID
 ) -> tuple[list[FriendRequest], list[FriendRequest]]:
     """Return the incoming and the outgoing requests, newest first."""
-    result = await database.execute(
-        select(
-            Friendship.id,
-            Friendship.status,
-            User.id.label("user_id"),
-            User.display_name,
-            (Friendship.addressee_id == user_id).label("is_incoming"),
-        )
-        .join(User, User.id == select_other_user_id(user_id))
-        .where(match_participant(user_id), Friendship.status == FriendshipStatus.PENDING)
-        .order_by(Friendship.created_at.desc(), Friendship.id)
-        .limit(MAX_LISTED_REQUEST_COUNT)
-    )
+    result = await execute_without_orm(database, SELECT_PENDING_REQUESTS, {"user_id": user_id})
     rows = result.all()
     return (
         [FriendRequest.model_validate(row) for row in rows if row.is_incoming],
@@ -76,9 +86,6 @@ async def load_pending_requests(
 
 
 async def count_incoming_requests(database: AsyncSession, user_id: UUID) -> int:
-    result = await database.execute(
-        select(func.count()).where(
-            Friendship.addressee_id == user_id, Friendship.status == FriendshipStatus.PENDING
-        )
-    )
-    return result.scalar_one()
+    result = await execute_without_orm(database, COUNT_INCOMING_REQUESTS, {"user_id": user_id})
+    request_count: int = result.scalar_one()
+    return request_count

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
 from dayleaf.dependencies import Context, CurrentTime, Database
 from dayleaf.friends.blocks import create_block, delete_block, load_blocked_users
 from dayleaf.friends.cheers import create_cheer, load_unseen_cheers, record_cheers_seen
@@ -41,10 +41,10 @@ async def list_friends(
 
 
 @router.get("/friends/activity")
-async def get_friend_activity(user: CurrentUser, database: Database) -> FriendActivityResponse:
+async def get_friend_activity(caller: CurrentCaller, database: Database) -> FriendActivityResponse:
     return FriendActivityResponse(
-        incoming_request_count=await count_incoming_requests(database, user.id),
-        unseen_cheers=await load_unseen_cheers(database, user.id),
+        incoming_request_count=await count_incoming_requests(database, caller.id),
+        unseen_cheers=await load_unseen_cheers(database, caller.id),
     )
 
 
@@ -96,8 +96,8 @@ async def cancel_friend_request(request_id: UUID, user: CurrentUser, database: D
 
 
 @router.get("/blocks")
-async def list_blocks(user: CurrentUser, database: Database) -> BlocksResponse:
-    return BlocksResponse(users=await load_blocked_users(database, user.id))
+async def list_blocks(caller: CurrentCaller, database: Database) -> BlocksResponse:
+    return BlocksResponse(users=await load_blocked_users(database, caller.id))
 
 
 @router.put("/blocks/{user_id}", status_code=204)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller
 from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.home.schemas import HomeResponse
 from dayleaf.home.service import load_home
@@ -10,6 +10,6 @@ router = APIRouter(prefix="/v1/home", tags=["home"])
 
 @router.get("")
 async def get_home(
-    user: CurrentUser, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, database: Database, current_time: CurrentTime
 ) -> HomeResponse:
-    return await load_home(database, user, current_time)
+    return await load_home(database, caller, current_time)

@@ -2,14 +2,15 @@
 
 from datetime import datetime
 
-from sqlalchemy import DateTime, Uuid, bindparam, func, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.attempts.queries import select_weekly_points
 from dayleaf.attempts.rules import StreakState
 from dayleaf.attempts.streaks import build_streak_response
-from dayleaf.billing.entitlements import select_is_premium
+from dayleaf.auth.sessions import Caller
+from dayleaf.billing.entitlements import IS_PREMIUM
 from dayleaf.clock import get_local_date, get_week_start
 from dayleaf.home.schemas import HomeResponse
 from dayleaf.leagues.queries import SELECT_STANDINGS, read_standing
@@ -17,16 +18,13 @@ from dayleaf.leagues.rules import get_tier
 from dayleaf.lessons.models import Lesson, LessonKind
 from dayleaf.lessons.queries import IS_CURRENT, SUMMARY_COLUMNS, TODAY
 from dayleaf.lessons.schemas import LessonSummary
-from dayleaf.users.models import User
+from dayleaf.statements import USER_ID, execute_without_orm
 
 RECENT_DAY_COUNT = 14
-USER_ID = bindparam("user_id", type_=Uuid)
 
 TOTALS = select(
     select_weekly_points(USER_ID, bindparam("week_start")).label("weekly_points"),
-    select_is_premium(USER_ID, bindparam("current_time", type_=DateTime(timezone=True))).label(
-        "is_premium"
-    ),
+    IS_PREMIUM.label("is_premium"),
     select(func.array_agg(Attempt.local_date.distinct()))
     .where(Attempt.user_id == USER_ID, Attempt.local_date > TODAY - RECENT_DAY_COUNT)
     .label("recent_completed_dates"),
@@ -46,14 +44,14 @@ SELECT_HOME = (
 )
 
 
-async def load_home(database: AsyncSession, user: User, current_time: datetime) -> HomeResponse:
-    today = get_local_date(current_time, user.timezone)
+async def load_home(database: AsyncSession, caller: Caller, current_time: datetime) -> HomeResponse:
+    today = get_local_date(current_time, caller.timezone)
     week_start = get_week_start(current_time)
-    connection = await database.connection()
-    result = await connection.execute(
+    result = await execute_without_orm(
+        database,
         SELECT_HOME,
         {
-            "user_id": user.id,
+            "user_id": caller.id,
             "today": today,
             "week_start": week_start,
             "current_time": current_time,

@@ -2,7 +2,7 @@ from datetime import date
 
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
 from dayleaf.clock import get_week_start
 from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.leagues.rankings import load_friend_ranking, load_league, store_result_seen
@@ -20,9 +20,9 @@ async def get_league(
 
 @router.get("/friends")
 async def get_friend_ranking(
-    user: CurrentUser, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, database: Database, current_time: CurrentTime
 ) -> FriendRankingResponse:
-    members = await load_friend_ranking(database, user.id, get_week_start(current_time))
+    members = await load_friend_ranking(database, caller.id, get_week_start(current_time))
     return FriendRankingResponse(members=members)
 
 

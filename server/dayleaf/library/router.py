@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller
 from dayleaf.dependencies import Database
 from dayleaf.library.schemas import LibraryPage
 from dayleaf.library.service import load_library_page
@@ -17,7 +17,7 @@ router = APIRouter(prefix="/v1/library", tags=["library"])
 
 @router.get("")
 async def get_library_page(
-    user: CurrentUser,
+    caller: CurrentCaller,
     database: Database,
     topic_key: TopicKey | None = None,
     search: Annotated[SafeText, Query(max_length=MAX_SEARCH_LENGTH)] = "",
@@ -25,5 +25,5 @@ async def get_library_page(
 ) -> LibraryPage:
     """Return one page of the user's lessons. `search` matches the title and the subtopic."""
     return await load_library_page(
-        database, user.id, topic_key=topic_key, search=search, cursor=cursor
+        database, caller.id, topic_key=topic_key, search=search, cursor=cursor
     )

@@ -1,8 +1,22 @@
 """Lists and searches a user's lessons."""
 
+import re
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Executable,
+    Text,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.errors import ApiError, ErrorCode
@@ -11,10 +25,46 @@ from dayleaf.lessons.queries import SUMMARY_COLUMNS
 from dayleaf.lessons.schemas import LessonSummary
 from dayleaf.lessons.search_text import normalize_search_text
 from dayleaf.library.schemas import LibraryPage
+from dayleaf.statements import USER_ID, execute_without_orm
 from dayleaf.topics import TopicKey
 
 PAGE_SIZE = 20
 NEWEST_FIRST = (Lesson.created_at.desc(), Lesson.id.desc())
+LIKE_SPECIAL_CHARACTER = re.compile(r"[%_\\]")
+CURSOR = bindparam("cursor", type_=Uuid)
+
+
+def select_page(*conditions: ColumnElement[bool]) -> Executable:
+    # Reads only ix_lessons_library, so a search never visits the rows that it rejects.
+    page_ids = (
+        select(Lesson.id)
+        .where(
+            Lesson.user_id == USER_ID,
+            IS_LISTED,
+            Lesson.topic_key == any_(bindparam("topic_keys", type_=ARRAY(Text))),
+            Lesson.search_text.like(all_(bindparam("patterns", type_=ARRAY(Text)))),
+            *conditions,
+        )
+        .order_by(*NEWEST_FIRST)
+        .limit(PAGE_SIZE + 1)
+        .correlate(None)
+    )
+    return select(*SUMMARY_COLUMNS).where(Lesson.id.in_(page_ids)).order_by(*NEWEST_FIRST)
+
+
+SELECT_FIRST_PAGE = select_page()
+SELECT_NEXT_PAGE = select_page(
+    tuple_(Lesson.created_at, Lesson.id)
+    < tuple_(bindparam("cursor_time", type_=DateTime(timezone=True)), CURSOR)
+)
+SELECT_CURSOR_TIME = select(Lesson.created_at).where(Lesson.id == CURSOR, Lesson.user_id == USER_ID)
+
+
+async def load_cursor_time(database: AsyncSession, user_id: UUID, cursor: UUID) -> datetime:
+    cursor_time = await database.scalar(SELECT_CURSOR_TIME, {"user_id": user_id, "cursor": cursor})
+    if cursor_time is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"cursor {cursor} names no lesson")
+    return cursor_time
 
 
 async def load_library_page(
@@ -26,28 +76,19 @@ async def load_library_page(
     cursor: UUID | None,
 ) -> LibraryPage:
     """Return the lessons older than the lesson `cursor` that hold every word of `search`."""
-    # Reads only ix_lessons_library, so a search never visits the rows that it rejects.
-    matching_ids = select(Lesson.id).where(Lesson.user_id == user_id, IS_LISTED)
-    if topic_key is not None:
-        matching_ids = matching_ids.where(Lesson.topic_key == topic_key)
-    for word in normalize_search_text(search).split():
-        matching_ids = matching_ids.where(Lesson.search_text.contains(word, autoescape=True))
+    words = normalize_search_text(search).split()
+    parameters: dict[str, object] = {
+        "user_id": user_id,
+        "topic_keys": [topic_key] if topic_key else list(TopicKey),
+        "patterns": ["%" + LIKE_SPECIAL_CHARACTER.sub(r"\\\g<0>", word) + "%" for word in words],
+        "cursor": cursor,
+    }
+    statement = SELECT_FIRST_PAGE
     if cursor is not None:
-        created_at = await database.scalar(
-            select(Lesson.created_at).where(Lesson.id == cursor, Lesson.user_id == user_id)
-        )
-        if created_at is None:
-            raise ApiError(ErrorCode.NOT_FOUND, f"cursor {cursor} names no lesson")
-        matching_ids = matching_ids.where(
-            tuple_(Lesson.created_at, Lesson.id) < (created_at, cursor)
-        )
-
-    page_ids = matching_ids.order_by(*NEWEST_FIRST).limit(PAGE_SIZE + 1).correlate(None)
-    result = await database.execute(
-        select(*SUMMARY_COLUMNS).where(Lesson.id.in_(page_ids)).order_by(*NEWEST_FIRST)
-    )
-    rows = result.all()
-    lessons = [LessonSummary.model_validate(row) for row in rows[:PAGE_SIZE]]
+        statement = SELECT_NEXT_PAGE
+        parameters["cursor_time"] = await load_cursor_time(database, user_id, cursor)
+    rows = (await execute_without_orm(database, statement, parameters)).all()
+    lessons = [LessonSummary.model_validate(row._asdict()) for row in rows[:PAGE_SIZE]]
     return LibraryPage(
         lessons=lessons, next_cursor=lessons[-1].id if len(rows) > PAGE_SIZE else None
     )

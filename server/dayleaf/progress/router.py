@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller
 from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.progress.schemas import ProgressResponse, SubtopicsResponse
 from dayleaf.progress.service import load_progress, load_subtopics
@@ -11,13 +11,13 @@ router = APIRouter(prefix="/v1/progress", tags=["progress"])
 
 @router.get("")
 async def get_progress(
-    user: CurrentUser, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, database: Database, current_time: CurrentTime
 ) -> ProgressResponse:
-    return await load_progress(database, user, current_time)
+    return await load_progress(database, caller, current_time)
 
 
 @router.get("/topics/{topic_key}")
 async def get_explored_subtopics(
-    topic_key: TopicKey, user: CurrentUser, database: Database
+    topic_key: TopicKey, caller: CurrentCaller, database: Database
 ) -> SubtopicsResponse:
-    return SubtopicsResponse(subtopics=await load_subtopics(database, user.id, topic_key))
+    return SubtopicsResponse(subtopics=await load_subtopics(database, caller.id, topic_key))

@@ -5,20 +5,20 @@ from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Integer, Uuid, bindparam, func, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.attempts.models import Attempt, Streak
+from dayleaf.auth.sessions import Caller
 from dayleaf.clock import get_local_date, get_monday
 from dayleaf.lessons.models import Lesson
 from dayleaf.progress.schemas import ExploredSubtopic, ProgressResponse, TopicProgress, WeekProgress
 from dayleaf.review.queries import RETAINED_FACT_COUNT
+from dayleaf.statements import USER_ID, execute_without_orm
 from dayleaf.topics import TopicKey
-from dayleaf.users.models import User
 
 WEEK_COUNT = 8
-USER_ID = bindparam("user_id", type_=Uuid)
 IS_COMPLETED = (Lesson.user_id == USER_ID) & Lesson.completed_at.is_not(None)
 
 # Grouping twice lets PostgreSQL hash the rows; count(DISTINCT) would sort them.
@@ -66,15 +66,15 @@ def count_by_week(completed_dates: Iterable[date], week_starts: list[date]) -> l
 
 
 async def load_progress(
-    database: AsyncSession, user: User, current_time: datetime
+    database: AsyncSession, caller: Caller, current_time: datetime
 ) -> ProgressResponse:
-    monday = get_monday(get_local_date(current_time, user.timezone))
+    monday = get_monday(get_local_date(current_time, caller.timezone))
     week_starts = [monday - timedelta(weeks=age) for age in reversed(range(WEEK_COUNT))]
-    result = await database.execute(
-        SELECT_TOTALS, {"user_id": user.id, "first_date": week_starts[0]}
+    result = await execute_without_orm(
+        database, SELECT_TOTALS, {"user_id": caller.id, "first_date": week_starts[0]}
     )
     retained_fact_count, best_streak, completed_dates = result.one()
-    topic_rows = await database.execute(SELECT_TOPICS, {"user_id": user.id})
+    topic_rows = await execute_without_orm(database, SELECT_TOPICS, {"user_id": caller.id})
     topics = [TopicProgress.model_validate(row) for row in topic_rows]
     return ProgressResponse(
         best_streak=best_streak or 0,
@@ -88,5 +88,7 @@ async def load_progress(
 async def load_subtopics(
     database: AsyncSession, user_id: UUID, topic_key: TopicKey
 ) -> list[ExploredSubtopic]:
-    rows = await database.execute(SELECT_SUBTOPICS, {"user_id": user_id, "topic_key": topic_key})
+    rows = await execute_without_orm(
+        database, SELECT_SUBTOPICS, {"user_id": user_id, "topic_key": topic_key}
+    )
     return [ExploredSubtopic.model_validate(row) for row in rows]

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, func, null, select
+from sqlalchemy import func, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.lessons.models import Lesson, QuizQuestion
@@ -11,8 +11,7 @@ from dayleaf.lessons.queries import TODAY
 from dayleaf.review.models import ReviewItem
 from dayleaf.review.rules import DAILY_QUESTION_COUNT
 from dayleaf.review.schemas import ReviewQuestion, ReviewResponse
-
-USER_ID = bindparam("user_id", type_=Uuid)
+from dayleaf.statements import USER_ID, execute_without_orm
 
 SELECT_QUESTIONS = (
     select(QuizQuestion.__table__, Lesson.title.label("lesson_title"), Lesson.language)
@@ -61,8 +60,8 @@ RETAINED_FACT_COUNT = (
 async def load_review(database: AsyncSession, user_id: UUID, today: date) -> ReviewResponse:
     parameters = {"user_id": user_id, "today": today}
     rows = [
-        *await database.execute(SELECT_ANSWERED, parameters),
-        *await database.execute(SELECT_DUE, parameters),
+        *await execute_without_orm(database, SELECT_ANSWERED, parameters),
+        *await execute_without_orm(database, SELECT_DUE, parameters),
     ]
     return ReviewResponse(
         local_date=today,

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentUser
+from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
 from dayleaf.clock import get_local_date
 from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.review.queries import load_review
@@ -12,10 +12,10 @@ router = APIRouter(prefix="/v1/review", tags=["review"])
 
 @router.get("")
 async def get_review(
-    user: CurrentUser, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, database: Database, current_time: CurrentTime
 ) -> ReviewResponse:
     """Return today's review, also before today's lesson is done, so that the app can cache it."""
-    return await load_review(database, user.id, get_local_date(current_time, user.timezone))
+    return await load_review(database, caller.id, get_local_date(current_time, caller.timezone))
 
 
 @router.post("/answers", status_code=204)
