@@ -7,10 +7,12 @@ import { LessonCard } from "@/components/home/lesson-card";
 import { LessonRow } from "@/components/home/lesson-row";
 import { PendingLessonCard } from "@/components/home/pending-lesson-card";
 import { useDailyLesson } from "@/hooks/use-daily-lesson";
+import { useIsNarrowLine } from "@/hooks/use-text-scale";
 import type { HomeView } from "@/store/home-selectors";
 
 export function DailyLesson({ home }: { home: HomeView }): ReactNode {
   const { status, requestLesson } = useDailyLesson(home);
+  const isNarrowLine = useIsNarrowLine();
   const { lesson, streak } = home;
   const newLesson = home.isPremium && (
     <NewLesson key={home.today} home={home} isPrimary={status === "completed"} />
@@ -22,6 +24,7 @@ export function DailyLesson({ home }: { home: HomeView }): ReactNode {
   if (!lesson) {
     return null;
   }
+  const greeting = <CompanionGreeting streak={streak} topicKey={lesson.topic_key} />;
   return status === "completed" ? (
     <>
       {newLesson || <DayCompletedCard variant="free" streak={streak.current} />}
@@ -29,8 +32,10 @@ export function DailyLesson({ home }: { home: HomeView }): ReactNode {
     </>
   ) : (
     <>
-      <CompanionGreeting streak={streak} topicKey={lesson.topic_key} />
+      {/* On a narrow line the greeting would fill the screen, so the lesson leads. */}
+      {!isNarrowLine && greeting}
       <LessonCard lesson={lesson} />
+      {isNarrowLine && greeting}
       {newLesson}
     </>
   );

@@ -9,6 +9,11 @@ function listMessages(node): string[] {
   return typeof node === "string" ? [node] : Object.values(node).flatMap(listMessages);
 }
 
+/** A message of placeholders alone, such as "%{days} %{hours}", would match any lesson. */
+function hasOwnWords(message: string) {
+  return /\p{L}{3}/u.test(message.split(PLACEHOLDER_PATTERN).join(" "));
+}
+
 function createMessagePattern(message: string) {
   const literals = message
     .split(PLACEHOLDER_PATTERN)
@@ -26,7 +31,7 @@ export class Catalog {
   constructor(language: Language) {
     const messages = listMessages(translations[language]);
     this.messages = messages;
-    this.patterns = messages.map(createMessagePattern);
+    this.patterns = messages.filter(hasOwnWords).map(createMessagePattern);
     this.words = new Set(messages.join(" ").match(/[\p{L}\p{N}]+/gu));
     this.englishOnlyMessages = new Set(
       listMessages(translations.en).filter((message) => !messages.includes(message)),
