@@ -1,30 +1,27 @@
-import * as v from "valibot";
+import * as struct from "superstruct";
 
+import { parseStoredJson } from "@/lib/stored-json";
 import type { KeyValueStorage } from "@/services/key-value-storage";
 
-const JsonAttemptSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    version: v.literal(1),
-    userId: v.string(),
-    request: v.object({
-      id: v.string(),
-      lesson_id: v.string(),
-      answers: v.array(v.number()),
-      completed_at: v.string(),
-      timezone: v.string(),
-    }),
-    /** The phone's own score, shown until the server's arrives. */
-    localDate: v.string(),
-    correctCount: v.number(),
-    points: v.number(),
-    /** Refused for good by the server, and kept until the user has been told. */
-    isRefused: v.boolean(),
+const AttemptSchema = struct.type({
+  version: struct.literal(1),
+  userId: struct.string(),
+  request: struct.type({
+    id: struct.string(),
+    lesson_id: struct.string(),
+    answers: struct.array(struct.number()),
+    completed_at: struct.string(),
+    timezone: struct.string(),
   }),
-);
+  /** The phone's own score, shown until the server's arrives. */
+  localDate: struct.string(),
+  correctCount: struct.number(),
+  points: struct.number(),
+  /** Refused for good by the server, and kept until the user has been told. */
+  isRefused: struct.boolean(),
+});
 
-export type QueuedAttempt = v.InferOutput<typeof JsonAttemptSchema>;
+export type QueuedAttempt = struct.Infer<typeof AttemptSchema>;
 
 // Each attempt has a key of its own, so no other write or corrupt value can destroy it.
 function getKeyPrefix(userId: string): string {
@@ -59,8 +56,7 @@ export async function loadAttempts(
   );
   const values = await Promise.all(keys.map((key) => storage.getItem(key)));
   return values
-    .map((value) => v.safeParse(JsonAttemptSchema, value))
-    .flatMap((result) => (result.success ? [result.output] : []))
+    .flatMap((value) => parseStoredJson(value, AttemptSchema) ?? [])
     .sort(
       (first, second) =>
         Date.parse(first.request.completed_at) - Date.parse(second.request.completed_at),

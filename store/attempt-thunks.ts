@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import { getErrorCode, isPermanentRefusal } from "@/lib/api-error";
 import { getDeviceTimeZone, getLocalDate } from "@/lib/dates";
@@ -92,7 +92,7 @@ function sendAttempt({ request }: QueuedAttempt): AppThunk<Promise<AttemptRespon
       }
       throw error;
     });
-    v.assert(AttemptResponseSchema, response);
+    struct.assert(response, AttemptResponseSchema);
     return response;
   };
 }

@@ -1,129 +1,131 @@
 /**
  * Runtime checks of stored state. Each names the fields that a screen cannot render without;
- * the full shapes are the generated API types.
+ * the full shapes are the generated API types. `struct.type` lets the other fields through.
  */
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import { TOPIC_KEYS } from "@/constants/topics";
 import { LANGUAGES } from "@/lib/languages";
 import { PLAYBACK_RATES } from "@/lib/playback";
 
-const LanguageSchema = v.picklist(LANGUAGES);
-const TextSizeSchema = v.picklist(["normal", "large", "xl"]);
-const TopicKeySchema = v.picklist(TOPIC_KEYS);
-const DateSchema = v.pipe(v.string(), v.isoDate());
+const LanguageSchema = struct.enums(LANGUAGES);
+const TextSizeSchema = struct.enums(["normal", "large", "xl"]);
+const TopicKeySchema = struct.enums(TOPIC_KEYS);
+const DateSchema = struct.pattern(struct.string(), /^\d{4}-\d\d-\d\d$/);
 
-const StreakSchema = v.object({
-  current: v.number(),
-  best: v.number(),
-  last_completed_date: v.nullable(DateSchema),
+const StreakSchema = struct.type({
+  current: struct.number(),
+  best: struct.number(),
+  last_completed_date: struct.nullable(DateSchema),
 });
 
-const LessonSummarySchema = v.object({
-  id: v.string(),
+const LessonSummarySchema = struct.type({
+  id: struct.string(),
   topic_key: TopicKeySchema,
   language: LanguageSchema,
-  title: v.string(),
+  title: struct.string(),
 });
 
-const QuestionSchema = v.object({
-  prompt: v.string(),
-  options: v.array(v.string()),
-  correct_index: v.number(),
-  explanation: v.string(),
+const QuestionSchema = struct.type({
+  prompt: struct.string(),
+  options: struct.array(struct.string()),
+  correct_index: struct.number(),
+  explanation: struct.string(),
 });
 
-const LessonSchema = v.object({
-  ...LessonSummarySchema.entries,
-  body: v.string(),
-  created_at: v.string(),
-  audio_url: v.nullable(v.string()),
-  questions: v.array(QuestionSchema),
+const LessonSchema = struct.type({
+  ...LessonSummarySchema.schema,
+  body: struct.string(),
+  created_at: struct.string(),
+  audio_url: struct.nullable(struct.string()),
+  questions: struct.array(QuestionSchema),
 });
 
-const HomeSchema = v.object({
+const HomeSchema = struct.type({
   local_date: DateSchema,
   week_start: DateSchema,
-  lesson: v.nullable(LessonSummarySchema),
-  extra_lessons: v.array(LessonSummarySchema),
+  lesson: struct.nullable(LessonSummarySchema),
+  extra_lessons: struct.array(LessonSummarySchema),
   streak: StreakSchema,
-  recent_completed_dates: v.array(DateSchema),
-  weekly_points: v.number(),
-  league_tier: v.number(),
+  recent_completed_dates: struct.array(DateSchema),
+  weekly_points: struct.number(),
+  league_tier: struct.number(),
 });
 
 /** The only reply on which an attempt may leave the queue. */
-export const AttemptResponseSchema = v.object({
-  points: v.number(),
-  correct_count: v.number(),
+export const AttemptResponseSchema = struct.type({
+  points: struct.number(),
+  correct_count: struct.number(),
   streak: StreakSchema,
-  weekly_points: v.number(),
+  weekly_points: struct.number(),
 });
 
-export const CacheSchema = v.object({
-  home: v.nullable(HomeSchema),
-  homeFetchDate: v.nullable(DateSchema),
-  lessons: v.array(LessonSchema),
+export const CacheSchema = struct.type({
+  home: struct.nullable(HomeSchema),
+  homeFetchDate: struct.nullable(DateSchema),
+  lessons: struct.array(LessonSchema),
 });
 
-export const LibrarySchema = v.object({ recentLessons: v.array(LessonSummarySchema) });
+export const LibrarySchema = struct.type({
+  recentLessons: struct.array(LessonSummarySchema),
+});
 
-export const PreferencesSchema = v.object({
+export const PreferencesSchema = struct.type({
   language: LanguageSchema,
   textSize: TextSizeSchema,
-  playbackRate: v.optional(v.picklist(PLAYBACK_RATES)),
-  isLanguageUnsynced: v.boolean(),
-  isTextSizeUnsynced: v.boolean(),
-  restartDirection: v.nullable(v.picklist(["ltr", "rtl"])),
-  resumePath: v.nullable(v.string()),
+  playbackRate: struct.optional(struct.enums(PLAYBACK_RATES)),
+  isLanguageUnsynced: struct.boolean(),
+  isTextSizeUnsynced: struct.boolean(),
+  restartDirection: struct.nullable(struct.enums(["ltr", "rtl"])),
+  resumePath: struct.nullable(struct.string()),
 });
 
-export const QuizSchema = v.object({
-  progressByLessonId: v.record(
-    v.string(),
-    v.object({ attemptId: v.string(), answers: v.array(v.number()) }),
+export const QuizSchema = struct.type({
+  progressByLessonId: struct.record(
+    struct.string(),
+    struct.type({ attemptId: struct.string(), answers: struct.array(struct.number()) }),
   ),
-  latestResult: v.nullable(
-    v.object({
-      attemptId: v.string(),
-      lessonId: v.string(),
-      correctCount: v.number(),
-      questionCount: v.number(),
-      points: v.number(),
+  latestResult: struct.nullable(
+    struct.type({
+      attemptId: struct.string(),
+      lessonId: struct.string(),
+      correctCount: struct.number(),
+      questionCount: struct.number(),
+      points: struct.number(),
     }),
   ),
 });
 
-export const ReviewSchema = v.object({
-  latest: v.nullable(
-    v.object({ local_date: DateSchema, questions: v.array(QuestionSchema) }),
+export const ReviewSchema = struct.type({
+  latest: struct.nullable(
+    struct.type({ local_date: DateSchema, questions: struct.array(QuestionSchema) }),
   ),
 });
 
-export const ReviewAnswersSchema = v.object({
-  answers: v.array(
-    v.object({
-      userId: v.string(),
-      request: v.object({
-        question_id: v.string(),
+export const ReviewAnswersSchema = struct.type({
+  answers: struct.array(
+    struct.type({
+      userId: struct.string(),
+      request: struct.type({
+        question_id: struct.string(),
         local_date: DateSchema,
-        answer: v.number(),
+        answer: struct.number(),
       }),
-      isSent: v.boolean(),
+      isSent: struct.boolean(),
     }),
   ),
 });
 
-export const SessionSchema = v.object({
-  user: v.nullable(
-    v.object({
-      id: v.string(),
-      display_name: v.string(),
+export const SessionSchema = struct.type({
+  user: struct.nullable(
+    struct.type({
+      id: struct.string(),
+      display_name: struct.string(),
       language: LanguageSchema,
       text_size: TextSizeSchema,
-      timezone: v.string(),
-      reminder_time: v.string(),
-      topic_keys: v.array(TopicKeySchema),
+      timezone: struct.string(),
+      reminder_time: struct.string(),
+      topic_keys: struct.array(TopicKeySchema),
     }),
   ),
 });

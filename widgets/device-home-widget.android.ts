@@ -4,10 +4,11 @@ import {
   requestWidgetUpdate,
   type WidgetRepresentation,
 } from "react-native-android-widget";
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import { getLocalDate } from "@/lib/dates";
 import { resolveLanguage } from "@/lib/languages";
+import { parseStoredJson } from "@/lib/stored-json";
 import { getWidgetState } from "@/lib/widget-timeline";
 import type { HomeWidget } from "@/services/home-widget";
 import type { KeyValueStorage } from "@/services/key-value-storage";
@@ -17,27 +18,23 @@ import { WIDGET_NAME } from "./constants";
 
 const TIMELINE_KEY = "widget-timeline:1";
 
-const JsonTimelineSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.array(
-    v.object({
-      date: v.string(),
-      state: v.object({
-        headline: v.string(),
-        caption: v.string(),
-        status: v.string(),
-        isTodayDone: v.boolean(),
-      }),
+const TimelineSchema = struct.array(
+  struct.type({
+    date: struct.string(),
+    state: struct.type({
+      headline: struct.string(),
+      caption: struct.string(),
+      status: struct.string(),
+      isTodayDone: struct.boolean(),
     }),
-  ),
+  }),
 );
 
 export function createDeviceHomeWidget(storage: KeyValueStorage): HomeWidget {
   async function renderToday(): Promise<WidgetRepresentation> {
     const today = getLocalDate(new Date());
-    const stored = v.safeParse(JsonTimelineSchema, await storage.getItem(TIMELINE_KEY));
-    const timeline = stored.success ? stored.output : [];
+    const timeline =
+      parseStoredJson(await storage.getItem(TIMELINE_KEY), TimelineSchema) ?? [];
     const entry = timeline.filter(({ date }) => date <= today).pop() ?? timeline[0];
     const deviceLanguage = resolveLanguage(
       getLocales().map((locale) => locale.languageTag),

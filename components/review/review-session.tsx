@@ -49,7 +49,12 @@ export function ReviewSession({ review }: { review: ReviewResponse }): ReactNode
         <ReportButton target={{ target_type: "question", target_id: question.id }} />
       }
       context={
-        <Text variant="caption" weight="medium" color="muted-foreground" className="-mt-2">
+        <Text
+          variant="caption"
+          weight="medium"
+          color="muted-foreground"
+          className="-mt-2"
+        >
           {translate("review.source", { title: isolateText(question.lesson_title) })}
         </Text>
       }

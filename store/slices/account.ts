@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import { sessionEnded } from "@/store/session-actions";
 import { sessionStarted } from "@/store/slices/session";
@@ -14,9 +14,11 @@ type AccountState = {
 };
 
 /** Persisted, because the system can end the app while the user reads the mail. */
-export const AccountSchema = v.object({
-  codePurpose: v.picklist(["sign_in", "new_password"]),
-  passwordPromptReason: v.nullable(v.picklist(["requested", "credentials_removed"])),
+export const AccountSchema = struct.type({
+  codePurpose: struct.enums(["sign_in", "new_password"]),
+  passwordPromptReason: struct.nullable(
+    struct.enums(["requested", "credentials_removed"]),
+  ),
 });
 
 const initialState: AccountState = {

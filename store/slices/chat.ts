@@ -1,23 +1,23 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import { generatedApi, type ChatReplyResponse } from "@/store/api/generated";
 import { sessionEnded } from "@/store/session-actions";
 
 /** The `id` changes only with the `text`, so that sending a draft again cannot count twice. */
-const DraftSchema = v.object({ id: v.string(), text: v.string() });
+const DraftSchema = struct.type({ id: struct.string(), text: struct.string() });
 
-export const ChatSchema = v.object({
-  hasConsented: v.boolean(),
-  draftsByLessonId: v.record(v.string(), DraftSchema),
+export const ChatSchema = struct.type({
+  hasConsented: struct.boolean(),
+  draftsByLessonId: struct.record(struct.string(), DraftSchema),
 });
 
-export type Draft = v.InferOutput<typeof DraftSchema>;
+export type Draft = struct.Infer<typeof DraftSchema>;
 
 export type DeclinedExchange = { questionText: string; reply: ChatReplyResponse };
 
-type ChatState = v.InferOutput<typeof ChatSchema> & {
+type ChatState = struct.Infer<typeof ChatSchema> & {
   /** The latest question, if it got a fixed reply. Neither the server nor the phone stores it. */
   declinedExchange: DeclinedExchange | null;
 };

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as v from "valibot";
+import * as struct from "superstruct";
 
-export const InvitationSchema = v.object({ friendCode: v.nullable(v.string()) });
+export const InvitationSchema = struct.type({
+  friendCode: struct.nullable(struct.string()),
+});
 
-const initialState: v.InferOutput<typeof InvitationSchema> = { friendCode: null };
+const initialState: struct.Infer<typeof InvitationSchema> = { friendCode: null };
 
 /** An opened invitation link. It belongs to the phone, so it outlasts sign-up and restarts. */
 export const invitationSlice = createSlice({

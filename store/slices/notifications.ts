@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as v from "valibot";
+import * as struct from "superstruct";
 
 import type { PushPermissionStatus } from "@/services/push";
 import { foregroundChanged } from "@/store/slices/device";
 
-export const NotificationsSchema = v.object({ wasPermissionOffered: v.boolean() });
+export const NotificationsSchema = struct.type({
+  wasPermissionOffered: struct.boolean(),
+});
 
-type NotificationsState = v.InferOutput<typeof NotificationsSchema> & {
+type NotificationsState = struct.Infer<typeof NotificationsSchema> & {
   /** Undefined until the system has been asked. */
   permissionStatus?: PushPermissionStatus;
   /** Returns to the foreground since launch. Each one renews the reminders and the token. */

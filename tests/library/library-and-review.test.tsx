@@ -95,14 +95,12 @@ describe("Review", () => {
   } = {}) {
     const lesson = buildLesson({ is_completed: isLessonDone });
     const phone = await createSignedInPhone({ lesson, home: buildHome({ lesson }) });
-    const questions = lesson.questions
-      .slice(0, 3)
-      .map((question) => ({
-        ...question,
-        lesson_title: "Tea",
-        language: "en",
-        answer: null,
-      }));
+    const questions = lesson.questions.slice(0, 3).map((question) => ({
+      ...question,
+      lesson_title: "Tea",
+      language: "en",
+      answer: null,
+    }));
     phone.api.setRoute("GET /v1/review", { local_date: date, questions });
     phone.api.setRoute(ANSWER_ROUTE, new MockResponse(204));
     return phone;
