@@ -25,9 +25,8 @@ class AppContext:
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         # Shares the pool of `engine`, and saves the round trips of BEGIN and COMMIT. Reads lose
         # nothing: under READ COMMITTED each statement has its own snapshot in a transaction too.
-        self.read_session_factory = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
-        )
+        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.read_session_factory = async_sessionmaker(self.read_engine, expire_on_commit=False)
         # For writes that must survive a request's rollback. The pool is separate because
         # requests that each wait for a second connection from their own pool can deadlock.
         self.autocommit_engine = create_engine(

@@ -28,4 +28,4 @@ async def complete_daily_lesson(
         completed_at=completed_at,
         timezone=user.timezone,
     )
-    await submit_attempt(database, user.id, request, completed_at)
+    await submit_attempt(database, user, request, completed_at)

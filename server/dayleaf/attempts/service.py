@@ -19,8 +19,8 @@ from dayleaf.leagues.membership import record_league_points
 from dayleaf.lessons.models import Lesson, LessonStatus, QuizQuestion
 from dayleaf.lessons.queries import CAN_EARN_POINTS
 from dayleaf.review.scheduling import schedule_first_reviews
-from dayleaf.statements import execute_without_orm
 from dayleaf.users.locking import lock_user
+from dayleaf.users.models import User
 
 # Everything that scoring needs, in one round trip.
 SELECT_QUIZ = (
@@ -51,9 +51,9 @@ COMPLETE_LESSON = (
 
 
 async def submit_attempt(
-    database: AsyncSession, user_id: UUID, body: AttemptRequest, current_time: datetime
+    database: AsyncSession, user: User, body: AttemptRequest, current_time: datetime
 ) -> AttemptResponse:
-    user = await lock_user(database, user_id)
+    await lock_user(database, user.id)
     week_start = get_week_start(current_time)
     result = await database.execute(
         SELECT_QUIZ,
@@ -129,8 +129,8 @@ async def store_attempt(database: AsyncSession, attempt: Attempt) -> None:
     except IntegrityError:
         raise ApiError(ErrorCode.ATTEMPT_CONFLICT, "id belongs to another attempt") from None
     if not attempt.is_retake:
-        await execute_without_orm(
-            database,
+        connection = await database.connection()
+        await connection.execute(
             COMPLETE_LESSON,
             {
                 "lesson_id": attempt.lesson_id,

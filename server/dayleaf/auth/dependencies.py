@@ -5,7 +5,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from dayleaf.auth.sessions import Authentication, Caller, authenticate_caller, authenticate_token
-from dayleaf.dependencies import Database, get_context
+from dayleaf.dependencies import Database, ReadConnection, get_context
 from dayleaf.users.models import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
@@ -32,16 +32,16 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_current_caller(
-    credentials: BearerCredentials, connection: HTTPConnection, database: Database
+    credentials: BearerCredentials, connection: HTTPConnection, read_connection: ReadConnection
 ) -> Caller:
     context = await get_context(connection)
     current_time = context.services.clock.get_current_time()
     return await authenticate_caller(
-        database, context.settings, credentials.credentials, current_time
+        read_connection, context.settings, credentials.credentials, current_time
     )
 
 
-# Cheaper than CurrentUser, for a route that needs only the user's id and time zone.
+# What CurrentUser is to a route with a Database, this is to one with a ReadConnection.
 CurrentCaller = Annotated[Caller, Depends(get_current_caller)]
 
 

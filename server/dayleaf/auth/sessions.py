@@ -7,14 +7,13 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import Row, bindparam, delete, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dayleaf.auth.models import UserSession
 from dayleaf.auth.settings import SessionSettings
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.events.publisher import publish_event
 from dayleaf.events.schemas import SessionRevokedEvent
-from dayleaf.statements import execute_without_orm
 from dayleaf.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -97,17 +96,20 @@ async def authenticate_token(
 
 
 async def authenticate_caller(
-    database: AsyncSession, settings: SessionSettings, token: str, current_time: datetime
+    connection: AsyncConnection, settings: SessionSettings, token: str, current_time: datetime
 ) -> Caller:
     """Do what `authenticate_token` does, without the cost of loading a `User`."""
     session_id = decode_session_token(settings, token)
-    result = await execute_without_orm(database, SELECT_SESSION_CALLER, {"session_id": session_id})
-    row = await accept_session(database, session_id, result.one_or_none(), current_time)
+    result = await connection.execute(SELECT_SESSION_CALLER, {"session_id": session_id})
+    row = await accept_session(connection, session_id, result.one_or_none(), current_time)
     return Caller(row.id, row.timezone)
 
 
 async def accept_session(
-    database: AsyncSession, session_id: UUID, row: SessionRow | None, current_time: datetime
+    database: AsyncSession | AsyncConnection,
+    session_id: UUID,
+    row: SessionRow | None,
+    current_time: datetime,
 ) -> SessionRow:
     """Return `row` if its session is valid, and record the use."""
     if row is None or current_time - row.last_used_at >= SESSION_LIFETIME:
@@ -118,7 +120,10 @@ async def accept_session(
 
 
 async def record_session_use(
-    database: AsyncSession, user_id: UUID, session_id: UUID, current_time: datetime
+    database: AsyncSession | AsyncConnection,
+    user_id: UUID,
+    session_id: UUID,
+    current_time: datetime,
 ) -> None:
     await database.execute(
         update(User).where(User.id == user_id).values(last_active_at=current_time)

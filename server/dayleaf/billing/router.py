@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request
 
-from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
+from dayleaf.auth.dependencies import CurrentUser
 from dayleaf.billing.models import EntitlementSource
 from dayleaf.billing.schemas import PremiumStatusResponse, PurchaseRequest
 from dayleaf.billing.service import claim_purchase, load_premium_status, process_notification
@@ -11,9 +11,9 @@ router = APIRouter(prefix="/v1", tags=["billing"])
 
 @router.get("/premium")
 async def get_premium_status(
-    caller: CurrentCaller, context: Context, database: Database, current_time: CurrentTime
+    user: CurrentUser, context: Context, database: Database, current_time: CurrentTime
 ) -> PremiumStatusResponse:
-    return await load_premium_status(context, database, caller.id, current_time)
+    return await load_premium_status(context, database, user.id, current_time)
 
 
 @router.post("/purchases")

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dayleaf.friends.friendships import delete_friendship
 from dayleaf.friends.locking import lock_user_pair
 from dayleaf.friends.models import Block
 from dayleaf.friends.schemas import UserSummary
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.users.models import User
 
 SELECT_BLOCKED_USERS = (
@@ -39,6 +39,6 @@ async def delete_block(database: AsyncSession, blocker_id: UUID, blocked_id: UUI
     )
 
 
-async def load_blocked_users(database: AsyncSession, blocker_id: UUID) -> list[UserSummary]:
-    rows = await execute_without_orm(database, SELECT_BLOCKED_USERS, {"user_id": blocker_id})
+async def load_blocked_users(connection: AsyncConnection, blocker_id: UUID) -> list[UserSummary]:
+    rows = await connection.execute(SELECT_BLOCKED_USERS, {"user_id": blocker_id})
     return [UserSummary.model_validate(row) for row in rows]

@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, delete, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dayleaf.clock import get_local_date
 from dayleaf.context import AppContext
@@ -15,7 +15,7 @@ from dayleaf.friends.queries import select_friend_ids
 from dayleaf.friends.schemas import ReceivedCheer
 from dayleaf.friends.translations import CATALOG
 from dayleaf.notifications.queue import enqueue_push
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.users.models import User
 
 CHEER_RETENTION = timedelta(days=14)
@@ -65,8 +65,8 @@ async def create_cheer(
     )
 
 
-async def load_unseen_cheers(database: AsyncSession, user_id: UUID) -> list[ReceivedCheer]:
-    rows = await execute_without_orm(database, SELECT_UNSEEN_CHEERS, {"user_id": user_id})
+async def load_unseen_cheers(connection: AsyncConnection, user_id: UUID) -> list[ReceivedCheer]:
+    rows = await connection.execute(SELECT_UNSEEN_CHEERS, {"user_id": user_id})
     return [ReceivedCheer.model_validate(row) for row in rows]
 
 

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dayleaf.attempts.models import Streak
 from dayleaf.attempts.queries import select_weekly_points
@@ -14,7 +14,7 @@ from dayleaf.friends.cheers import select_cheered_ids
 from dayleaf.friends.models import Friendship, FriendshipStatus
 from dayleaf.friends.queries import match_participant, select_friend_ids, select_other_user_id
 from dayleaf.friends.schemas import Friend, FriendRequest
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.users.models import User
 
 MAX_LISTED_REQUEST_COUNT = 400
@@ -58,7 +58,7 @@ async def load_friends(database: AsyncSession, user: User, current_time: datetim
         "today": get_local_date(current_time, user.timezone),
         "week_start": get_week_start(current_time),
     }
-    rows = await execute_without_orm(database, SELECT_FRIENDS, parameters)
+    rows = await database.execute(SELECT_FRIENDS, parameters)
     return [
         Friend(
             user_id=friend_id,
@@ -77,7 +77,7 @@ async def load_pending_requests(
     database: AsyncSession, user_id: UUID
 ) -> tuple[list[FriendRequest], list[FriendRequest]]:
     """Return the incoming and the outgoing requests, newest first."""
-    result = await execute_without_orm(database, SELECT_PENDING_REQUESTS, {"user_id": user_id})
+    result = await database.execute(SELECT_PENDING_REQUESTS, {"user_id": user_id})
     rows = result.all()
     return (
         [FriendRequest.model_validate(row) for row in rows if row.is_incoming],
@@ -85,7 +85,6 @@ async def load_pending_requests(
     )
 
 
-async def count_incoming_requests(database: AsyncSession, user_id: UUID) -> int:
-    result = await execute_without_orm(database, COUNT_INCOMING_REQUESTS, {"user_id": user_id})
-    request_count: int = result.scalar_one()
-    return request_count
+async def count_incoming_requests(connection: AsyncConnection, user_id: UUID) -> int:
+    result = await connection.execute(COUNT_INCOMING_REQUESTS, {"user_id": user_id})
+    return result.scalar_one()

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
-from dayleaf.dependencies import Context, CurrentTime, Database
+from dayleaf.dependencies import Context, CurrentTime, Database, ReadConnection
 from dayleaf.friends.blocks import create_block, delete_block, load_blocked_users
 from dayleaf.friends.cheers import create_cheer, load_unseen_cheers, record_cheers_seen
 from dayleaf.friends.codes import build_invitation_url
@@ -41,10 +41,12 @@ async def list_friends(
 
 
 @router.get("/friends/activity")
-async def get_friend_activity(caller: CurrentCaller, database: Database) -> FriendActivityResponse:
+async def get_friend_activity(
+    caller: CurrentCaller, connection: ReadConnection
+) -> FriendActivityResponse:
     return FriendActivityResponse(
-        incoming_request_count=await count_incoming_requests(database, caller.id),
-        unseen_cheers=await load_unseen_cheers(database, caller.id),
+        incoming_request_count=await count_incoming_requests(connection, caller.id),
+        unseen_cheers=await load_unseen_cheers(connection, caller.id),
     )
 
 
@@ -96,8 +98,8 @@ async def cancel_friend_request(request_id: UUID, user: CurrentUser, database: D
 
 
 @router.get("/blocks")
-async def list_blocks(caller: CurrentCaller, database: Database) -> BlocksResponse:
-    return BlocksResponse(users=await load_blocked_users(database, caller.id))
+async def list_blocks(caller: CurrentCaller, connection: ReadConnection) -> BlocksResponse:
+    return BlocksResponse(users=await load_blocked_users(connection, caller.id))
 
 
 @router.put("/blocks/{user_id}", status_code=204)

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from dayleaf.auth.dependencies import CurrentCaller
-from dayleaf.dependencies import CurrentTime, Database
+from dayleaf.dependencies import CurrentTime, ReadConnection
 from dayleaf.home.schemas import HomeResponse
 from dayleaf.home.service import load_home
 
@@ -10,6 +10,6 @@ router = APIRouter(prefix="/v1/home", tags=["home"])
 
 @router.get("")
 async def get_home(
-    caller: CurrentCaller, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, connection: ReadConnection, current_time: CurrentTime
 ) -> HomeResponse:
-    return await load_home(database, caller, current_time)
+    return await load_home(connection, caller, current_time)

@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from sqlalchemy import bindparam, func, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.attempts.queries import select_weekly_points
@@ -18,7 +18,7 @@ from dayleaf.leagues.rules import get_tier
 from dayleaf.lessons.models import Lesson, LessonKind
 from dayleaf.lessons.queries import IS_CURRENT, SUMMARY_COLUMNS, TODAY
 from dayleaf.lessons.schemas import LessonSummary
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 
 RECENT_DAY_COUNT = 14
 
@@ -44,11 +44,12 @@ SELECT_HOME = (
 )
 
 
-async def load_home(database: AsyncSession, caller: Caller, current_time: datetime) -> HomeResponse:
+async def load_home(
+    connection: AsyncConnection, caller: Caller, current_time: datetime
+) -> HomeResponse:
     today = get_local_date(current_time, caller.timezone)
     week_start = get_week_start(current_time)
-    result = await execute_without_orm(
-        database,
+    result = await connection.execute(
         SELECT_HOME,
         {
             "user_id": caller.id,

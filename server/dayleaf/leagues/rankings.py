@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import Date, bindparam, exists, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dayleaf.attempts.queries import select_reach_time, select_weekly_points
 from dayleaf.clock import get_week_start
@@ -15,7 +15,7 @@ from dayleaf.leagues.models import LeagueMember
 from dayleaf.leagues.queries import SELECT_STANDINGS, Peer, get_rank_key, read_standing
 from dayleaf.leagues.rules import get_rank_zone, get_tier
 from dayleaf.leagues.schemas import LeagueMemberResponse, LeagueResponse, LeagueResult, RankedUser
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.users.models import User
 
 # This week's standing, if there is one, and the standing before it.
@@ -46,8 +46,8 @@ SELECT_FRIENDS = (
 
 async def load_league(database: AsyncSession, user: User, current_time: datetime) -> LeagueResponse:
     week_start = get_week_start(current_time)
-    result = await execute_without_orm(
-        database, SELECT_RECENT_STANDINGS, {"user_id": user.id, "week_start": week_start}
+    result = await database.execute(
+        SELECT_RECENT_STANDINGS, {"user_id": user.id, "week_start": week_start}
     )
     standings = result.all()
     current = next((row for row in standings if row.week_start == week_start), None)
@@ -75,9 +75,7 @@ async def load_league(database: AsyncSession, user: User, current_time: datetime
 async def load_members(
     database: AsyncSession, viewer_id: UUID, group_id: UUID, tier: int
 ) -> list[LeagueMemberResponse]:
-    result = await execute_without_orm(
-        database, SELECT_MEMBERS, {"user_id": viewer_id, "group_id": group_id}
-    )
+    result = await database.execute(SELECT_MEMBERS, {"user_id": viewer_id, "group_id": group_id})
     rows = result.all()
     return [
         LeagueMemberResponse(
@@ -93,11 +91,9 @@ async def load_members(
 
 
 async def load_friend_ranking(
-    database: AsyncSession, user_id: UUID, week_start: date
+    connection: AsyncConnection, user_id: UUID, week_start: date
 ) -> list[RankedUser]:
-    rows = await execute_without_orm(
-        database, SELECT_FRIENDS, {"user_id": user_id, "week_start": week_start}
-    )
+    rows = await connection.execute(SELECT_FRIENDS, {"user_id": user_id, "week_start": week_start})
     return [
         RankedUser(user_id=ranked_id, display_name=name, weekly_points=weekly_points, rank=rank)
         for rank, (ranked_id, name, weekly_points) in enumerate(rows, start=1)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
 from dayleaf.clock import get_week_start
-from dayleaf.dependencies import CurrentTime, Database
+from dayleaf.dependencies import CurrentTime, Database, ReadConnection
 from dayleaf.leagues.rankings import load_friend_ranking, load_league, store_result_seen
 from dayleaf.leagues.schemas import FriendRankingResponse, LeagueResponse
 
@@ -20,9 +20,9 @@ async def get_league(
 
 @router.get("/friends")
 async def get_friend_ranking(
-    caller: CurrentCaller, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, connection: ReadConnection, current_time: CurrentTime
 ) -> FriendRankingResponse:
-    members = await load_friend_ranking(database, caller.id, get_week_start(current_time))
+    members = await load_friend_ranking(connection, caller.id, get_week_start(current_time))
     return FriendRankingResponse(members=members)
 
 

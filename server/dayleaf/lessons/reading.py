@@ -12,7 +12,6 @@ from dayleaf.lessons.models import AudioStatus, Lesson, LessonContent, LessonSta
 from dayleaf.lessons.queries import CAN_EARN_POINTS, SUMMARY_COLUMNS
 from dayleaf.lessons.schemas import LessonResponse
 from dayleaf.narration.requests import request_narration
-from dayleaf.statements import execute_without_orm
 
 QUESTIONS = (
     select(
@@ -55,9 +54,7 @@ SELECT_LESSON = (
 
 async def load_lesson(database: AsyncSession, user_id: UUID, lesson_id: UUID) -> LessonResponse:
     """Return the lesson, or raise `not_found` if it is missing or another user's."""
-    result = await execute_without_orm(
-        database, SELECT_LESSON, {"lesson_id": lesson_id, "user_id": user_id}
-    )
+    result = await database.execute(SELECT_LESSON, {"lesson_id": lesson_id, "user_id": user_id})
     row = result.one_or_none()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"lesson {lesson_id} does not exist")

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
+from dayleaf.auth.dependencies import CurrentUser
 from dayleaf.dependencies import Context, CurrentTime, Database
 from dayleaf.lessons.on_demand import ensure_daily_lesson
 from dayleaf.lessons.reading import serve_lesson
@@ -24,6 +24,6 @@ async def create_daily_lesson(
 
 @router.get("/{lesson_id}")
 async def get_lesson(
-    lesson_id: UUID, caller: CurrentCaller, database: Database, current_time: CurrentTime
+    lesson_id: UUID, user: CurrentUser, database: Database, current_time: CurrentTime
 ) -> LessonResponse:
-    return await serve_lesson(database, caller.id, lesson_id, current_time)
+    return await serve_lesson(database, user.id, lesson_id, current_time)

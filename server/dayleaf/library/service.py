@@ -17,7 +17,7 @@ from sqlalchemy import (
     select,
     tuple_,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.lessons.models import IS_LISTED, Lesson
@@ -25,7 +25,7 @@ from dayleaf.lessons.queries import SUMMARY_COLUMNS
 from dayleaf.lessons.schemas import LessonSummary
 from dayleaf.lessons.search_text import normalize_search_text
 from dayleaf.library.schemas import LibraryPage
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.topics import TopicKey
 
 PAGE_SIZE = 20
@@ -60,15 +60,17 @@ SELECT_NEXT_PAGE = select_page(
 SELECT_CURSOR_TIME = select(Lesson.created_at).where(Lesson.id == CURSOR, Lesson.user_id == USER_ID)
 
 
-async def load_cursor_time(database: AsyncSession, user_id: UUID, cursor: UUID) -> datetime:
-    cursor_time = await database.scalar(SELECT_CURSOR_TIME, {"user_id": user_id, "cursor": cursor})
+async def load_cursor_time(connection: AsyncConnection, user_id: UUID, cursor: UUID) -> datetime:
+    cursor_time = await connection.scalar(
+        SELECT_CURSOR_TIME, {"user_id": user_id, "cursor": cursor}
+    )
     if cursor_time is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"cursor {cursor} names no lesson")
     return cursor_time
 
 
 async def load_library_page(
-    database: AsyncSession,
+    connection: AsyncConnection,
     user_id: UUID,
     *,
     topic_key: TopicKey | None,
@@ -86,8 +88,8 @@ async def load_library_page(
     statement = SELECT_FIRST_PAGE
     if cursor is not None:
         statement = SELECT_NEXT_PAGE
-        parameters["cursor_time"] = await load_cursor_time(database, user_id, cursor)
-    rows = (await execute_without_orm(database, statement, parameters)).all()
+        parameters["cursor_time"] = await load_cursor_time(connection, user_id, cursor)
+    rows = (await connection.execute(statement, parameters)).all()
     lessons = [LessonSummary.model_validate(row._asdict()) for row in rows[:PAGE_SIZE]]
     return LibraryPage(
         lessons=lessons, next_cursor=lessons[-1].id if len(rows) > PAGE_SIZE else None

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.auth.sessions import Caller
@@ -15,7 +15,7 @@ from dayleaf.clock import get_local_date, get_monday
 from dayleaf.lessons.models import Lesson
 from dayleaf.progress.schemas import ExploredSubtopic, ProgressResponse, TopicProgress, WeekProgress
 from dayleaf.review.queries import RETAINED_FACT_COUNT
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 from dayleaf.topics import TopicKey
 
 WEEK_COUNT = 8
@@ -66,15 +66,15 @@ def count_by_week(completed_dates: Iterable[date], week_starts: list[date]) -> l
 
 
 async def load_progress(
-    database: AsyncSession, caller: Caller, current_time: datetime
+    connection: AsyncConnection, caller: Caller, current_time: datetime
 ) -> ProgressResponse:
     monday = get_monday(get_local_date(current_time, caller.timezone))
     week_starts = [monday - timedelta(weeks=age) for age in reversed(range(WEEK_COUNT))]
-    result = await execute_without_orm(
-        database, SELECT_TOTALS, {"user_id": caller.id, "first_date": week_starts[0]}
+    result = await connection.execute(
+        SELECT_TOTALS, {"user_id": caller.id, "first_date": week_starts[0]}
     )
     retained_fact_count, best_streak, completed_dates = result.one()
-    topic_rows = await execute_without_orm(database, SELECT_TOPICS, {"user_id": caller.id})
+    topic_rows = await connection.execute(SELECT_TOPICS, {"user_id": caller.id})
     topics = [TopicProgress.model_validate(row) for row in topic_rows]
     return ProgressResponse(
         best_streak=best_streak or 0,
@@ -86,9 +86,7 @@ async def load_progress(
 
 
 async def load_subtopics(
-    database: AsyncSession, user_id: UUID, topic_key: TopicKey
+    connection: AsyncConnection, user_id: UUID, topic_key: TopicKey
 ) -> list[ExploredSubtopic]:
-    rows = await execute_without_orm(
-        database, SELECT_SUBTOPICS, {"user_id": user_id, "topic_key": topic_key}
-    )
+    rows = await connection.execute(SELECT_SUBTOPICS, {"user_id": user_id, "topic_key": topic_key})
     return [ExploredSubtopic.model_validate(row) for row in rows]

@@ -4,14 +4,14 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func, null, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dayleaf.lessons.models import Lesson, QuizQuestion
 from dayleaf.lessons.queries import TODAY
 from dayleaf.review.models import ReviewItem
 from dayleaf.review.rules import DAILY_QUESTION_COUNT
 from dayleaf.review.schemas import ReviewQuestion, ReviewResponse
-from dayleaf.statements import USER_ID, execute_without_orm
+from dayleaf.statements import USER_ID
 
 SELECT_QUESTIONS = (
     select(QuizQuestion.__table__, Lesson.title.label("lesson_title"), Lesson.language)
@@ -57,11 +57,11 @@ RETAINED_FACT_COUNT = (
 )
 
 
-async def load_review(database: AsyncSession, user_id: UUID, today: date) -> ReviewResponse:
+async def load_review(connection: AsyncConnection, user_id: UUID, today: date) -> ReviewResponse:
     parameters = {"user_id": user_id, "today": today}
     rows = [
-        *await execute_without_orm(database, SELECT_ANSWERED, parameters),
-        *await execute_without_orm(database, SELECT_DUE, parameters),
+        *await connection.execute(SELECT_ANSWERED, parameters),
+        *await connection.execute(SELECT_DUE, parameters),
     ]
     return ReviewResponse(
         local_date=today,

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
 from dayleaf.clock import get_local_date
-from dayleaf.dependencies import CurrentTime, Database
+from dayleaf.dependencies import CurrentTime, Database, ReadConnection
 from dayleaf.review.queries import load_review
 from dayleaf.review.scheduling import record_review_answer
 from dayleaf.review.schemas import ReviewAnswerRequest, ReviewResponse
@@ -12,10 +12,10 @@ router = APIRouter(prefix="/v1/review", tags=["review"])
 
 @router.get("")
 async def get_review(
-    caller: CurrentCaller, database: Database, current_time: CurrentTime
+    caller: CurrentCaller, connection: ReadConnection, current_time: CurrentTime
 ) -> ReviewResponse:
     """Return today's review, also before today's lesson is done, so that the app can cache it."""
-    return await load_review(database, caller.id, get_local_date(current_time, caller.timezone))
+    return await load_review(connection, caller.id, get_local_date(current_time, caller.timezone))
 
 
 @router.post("/answers", status_code=204)

@@ -13,7 +13,6 @@ from dayleaf.lessons.rules import MAX_DATE_DIFFERENCE
 from dayleaf.review.models import ReviewItem
 from dayleaf.review.rules import calculate_due_date
 from dayleaf.review.schemas import ReviewAnswerRequest
-from dayleaf.statements import execute_without_orm
 from dayleaf.users.models import User
 
 # PostgreSQL arrays start at index 1.
@@ -34,8 +33,9 @@ INSERT_ITEMS = insert(ReviewItem).from_select(
 async def schedule_first_reviews(database: AsyncSession, attempt: Attempt) -> None:
     """Schedule every question of the lesson whose stored first attempt is `attempt`."""
     first_due_date = calculate_due_date(attempt.local_date, correct_count=0)
-    await execute_without_orm(
-        database, INSERT_ITEMS, {"attempt_id": attempt.id, "first_due_date": first_due_date}
+    connection = await database.connection()
+    await connection.execute(
+        INSERT_ITEMS, {"attempt_id": attempt.id, "first_due_date": first_due_date}
     )
 
 

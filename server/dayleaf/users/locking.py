@@ -15,9 +15,7 @@ LOCK_USER = (
 )
 
 
-async def lock_user(database: AsyncSession, user_id: UUID) -> User:
-    """Serialize the user's writes until the transaction ends, and load or refresh the `User`."""
-    user = await database.scalar(LOCK_USER, {"user_id": user_id})
-    if user is None:
+async def lock_user(database: AsyncSession, user_id: UUID) -> None:
+    """Serialize the user's writes until the transaction ends, and refresh the loaded `User`."""
+    if await database.scalar(LOCK_USER, {"user_id": user_id}) is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "the account was deleted")
-    return user

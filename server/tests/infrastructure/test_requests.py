@@ -4,10 +4,10 @@ import json
 
 import httpx2
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import event, func, select, text
 from structlog.testing import capture_logs
 
-from dayleaf.app import create_app
+from dayleaf.app import create_api, create_app
 from dayleaf.dependencies import Database
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.logs import redact_secrets
@@ -16,6 +16,11 @@ from dayleaf.users.models import User
 from dev.settings import create_dev_settings
 
 JSON_HEADERS = {"Content-Type": "application/json"}
+READ_PATHS = [
+    path
+    for path, operations in create_api().openapi()["paths"].items()
+    if "security" in operations.get("get", {})
+]
 
 
 async def test_failed_commit_is_reported(app, client):
@@ -142,3 +147,14 @@ def test_secret_log_fields_are_redacted():
         "session_token": "[redacted]",
         "email": "[redacted]",
     }
+
+
+@pytest.mark.parametrize("path", READ_PATHS)
+async def test_read_takes_one_pooled_connection(client, context, create_account, path):
+    account = await create_account()
+    checkouts = []
+    event.listen(context.engine.sync_engine, "checkout", lambda *_: checkouts.append(path))
+
+    await client.get(path, headers=account.headers)
+
+    assert len(checkouts) == 1
