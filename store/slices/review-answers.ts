@@ -14,7 +14,6 @@ type AccountAnswer = Omit<ReviewAnswer, "isSent">;
 
 const initialState: { answers: ReviewAnswer[] } = { answers: [] };
 
-/** Accounts that received the same content share its question ids. */
 function findAnswer(
   answers: ReviewAnswer[],
   { userId, request }: AccountAnswer,
