@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -27,11 +27,14 @@ async def hold_lease(context: AppContext, name: str) -> AsyncIterator[bool]:
     if not await _acquire_lease(context, name, holder_id):
         yield False
         return
-    renewal = asyncio.create_task(_renew_lease(context, name, holder_id))
+    is_released = asyncio.Event()
+    renewal = asyncio.create_task(_renew_lease(context, name, holder_id, is_released))
     try:
         yield True
     finally:
-        renewal.cancel()
+        # Not a cancellation: Python 3.11 can swallow one during a pool checkout, and a cancelled
+        # statement can still commit after the deletion below.
+        is_released.set()
         await asyncio.gather(renewal, return_exceptions=True)
         async with context.autocommit_engine.connect() as connection:
             await connection.execute(
@@ -64,7 +67,12 @@ async def _acquire_lease(context: AppContext, name: str, holder_id: UUID) -> boo
         return await connection.scalar(statement) is not None
 
 
-async def _renew_lease(context: AppContext, name: str, holder_id: UUID) -> None:
+async def _renew_lease(
+    context: AppContext, name: str, holder_id: UUID, is_released: asyncio.Event
+) -> None:
     while True:
-        await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
+        with suppress(TimeoutError):
+            await asyncio.wait_for(is_released.wait(), RENEWAL_INTERVAL_SECONDS)
+        if is_released.is_set():
+            return
         await _acquire_lease(context, name, holder_id)

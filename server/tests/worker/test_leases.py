@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 from sqlalchemy import select
@@ -37,3 +38,20 @@ async def test_lease_from_before_a_clock_correction_does_not_block(context, cloc
         clock.advance(timedelta(hours=-1))
 
         assert await can_acquire(context)
+
+
+async def test_release_returns_at_any_step_of_a_renewal(context, monkeypatch):
+    async def hold_for_steps(step_count):
+        # Only a pool that has opened all its connections waits with `asyncio.wait_for`.
+        async with context.autocommit_engine.connect(), context.autocommit_engine.connect():
+            pass
+        async with hold_lease(context, "work"):
+            for _ in range(step_count):
+                await asyncio.sleep(0)
+
+    monkeypatch.setattr(service, "RENEWAL_INTERVAL_SECONDS", 0)
+    for step_count in range(12):
+        async with asyncio.timeout(30):
+            await hold_for_steps(step_count)
+
+    assert await can_acquire(context)
