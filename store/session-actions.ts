@@ -1,6 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** Resets every slice that holds an account's data. */
-export const sessionEnded = createAction<{ reason: "expired" | "signed_out" }>(
-  "session/ended",
-);
+/** Resets every slice that holds an account's data. `incomplete`: no stored user or token. */
+export const sessionEnded = createAction<{
+  reason: "expired" | "incomplete" | "signed_out";
+}>("session/ended");

@@ -47,7 +47,12 @@ export const quizSlice = createSlice({
   },
   extraReducers(builder) {
     builder
-      .addCase(sessionEnded, () => initialState)
+      // Answers outlive an expired session. Their lesson ids open for no other account.
+      .addCase(sessionEnded, ({ progressByLessonId }, { payload }) =>
+        payload.reason === "signed_out"
+          ? initialState
+          : { ...initialState, progressByLessonId },
+      )
       .addCase(attemptQueued, (state, { payload: { request, correctCount, points } }) => {
         delete state.progressByLessonId[request.lesson_id];
         state.latestResult = {

@@ -137,6 +137,19 @@ test("the answers are kept when the attempt cannot be stored", async () => {
   expect(store.getState().quiz.progressByLessonId[lesson.id].answers).toHaveLength(4);
 });
 
+test("an unfinished quiz's answers survive a 401 and a restart", async () => {
+  const phone = await createSignedInPhone();
+  const store = await phone.launchStore();
+  answerAllQuestions(store, lesson);
+  phone.api.setRoute("GET /v1/home", buildErrorResponse(401, "unauthenticated"));
+
+  await fetchHome(store);
+  await store.dispatch(flushPersistedState());
+
+  const { quiz } = (await phone.launchStore()).getState();
+  expect(quiz.progressByLessonId[lesson.id].answers).toHaveLength(4);
+});
+
 describe("after a 401 and another account's sign-in", () => {
   async function switchAccount() {
     const { phone, store } = await queueAttempt();
