@@ -1,9 +1,9 @@
-import { de } from "./de";
-import { en } from "./en";
-import { es } from "./es";
-import { fr } from "./fr";
-import { he } from "./he";
-import { pt } from "./pt";
+import de from "./de.json";
+import en from "./en.json";
+import es from "./es.json";
+import fr from "./fr.json";
+import he from "./he.json";
+import pt from "./pt.json";
 
 export const translations = { de, en, es, fr, he, pt };
 

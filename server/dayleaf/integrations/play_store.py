@@ -94,7 +94,9 @@ class PlayStore:
         self._purchases_url = f"{api_url}/applications/{package_name}/purchases"
 
     async def verify_purchase(self, proof: str, current_time: datetime) -> SubscriptionSnapshot:
-        response = await self._send_request("GET", f"subscriptionsv2/tokens/{_quote(proof)}")
+        response = await self._send_request(
+            "GET", f"subscriptionsv2/tokens/{_encode_path_segment(proof)}"
+        )
         if response.status_code in INVALID_TOKEN_STATUS_CODES:
             raise InvalidStoreDataError(f"Play answered {response.status_code} for the token")
         _require_success(response)
@@ -124,7 +126,10 @@ class PlayStore:
             return None
 
     async def acknowledge_purchase(self, snapshot: SubscriptionSnapshot) -> None:
-        product_id, token = _quote(snapshot.product_id), _quote(snapshot.purchase_id)
+        product_id, token = (
+            _encode_path_segment(snapshot.product_id),
+            _encode_path_segment(snapshot.purchase_id),
+        )
         path = f"subscriptions/{product_id}/tokens/{token}:acknowledge"
         _require_success(await self._send_request("POST", path, json={}))
 
@@ -144,7 +149,7 @@ class PlayStore:
         return response
 
 
-def _quote(path_segment: str) -> str:
+def _encode_path_segment(path_segment: str) -> str:
     if not path_segment.strip("."):
         raise InvalidStoreDataError(f"{path_segment!r} is not a valid path segment")
     return quote(path_segment, safe="")
