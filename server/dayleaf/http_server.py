@@ -22,6 +22,8 @@ def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
             log_config=None,
             server_header=False,
             ws_max_size=MAX_BODY_BYTES,
+            # Events are a few bytes long, and each socket would hold a compression buffer.
+            ws_per_message_deflate=False,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
     )
