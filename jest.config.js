@@ -15,7 +15,14 @@ const UNTRANSPILED_PACKAGES = [
   "standard-navigation",
 ];
 
+// Jest has no styles and mocks Reanimated, so NativeWind's and the worklets' slow transforms are off.
+const BABEL_OPTIONS = {
+  configFile: false,
+  presets: [["babel-preset-expo", { reanimated: false, worklets: false }]],
+};
+
 module.exports = {
+  maxWorkers: "100%",
   // With a cold cache, the first test that renders the app transforms every route.
   testTimeout: 120_000,
   projects: ["ios", "android"].map((platform) => ({
@@ -27,6 +34,12 @@ module.exports = {
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     // d3-hierarchy ships as .mjs, which the preset does not transform.
     transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { ...BABEL_OPTIONS, caller: { name: "metro", bundler: "metro", platform } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   })),
 };

@@ -9,7 +9,7 @@ export default defineConfig({
   // A test that passes only on its retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   // Each worker runs a dev server and a browser.
-  workers: "50%",
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: [["list"], ["./e2e/audit/reporter.ts"]],
