@@ -32,9 +32,9 @@ module.exports = {
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dev/dist"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-    // d3-hierarchy ships as .mjs, which the preset does not transform.
-    transform: { "\\.mjs$": "babel-jest" },
     transform: {
+      // d3-hierarchy ships as .mjs, which the preset does not transform.
+      "\\.mjs$": "babel-jest",
       "\\.[jt]sx?$": [
         "babel-jest",
         { ...BABEL_OPTIONS, caller: { name: "metro", bundler: "metro", platform } },
