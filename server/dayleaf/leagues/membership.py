@@ -1,10 +1,14 @@
-"""Places users in groups and keeps their points current. Callers hold the user's lock."""
+"""Assigns users to groups and keeps their points current. Callers hold the user's lock.
+
+A member who disables the league is hidden but stays ranked until the week ends, so that leaving
+neither avoids a demotion nor changes another member's result.
+"""
 
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, bindparam, delete, func, select, update
+from sqlalchemy import Row, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +16,7 @@ from dayleaf.attempts.queries import select_reach_time, select_weekly_points
 from dayleaf.clock import get_week_start
 from dayleaf.events.publisher import publish_event
 from dayleaf.events.schemas import LeagueChangedEvent
-from dayleaf.leagues.models import LeagueDeparture, LeagueMember, LeagueWeek
+from dayleaf.leagues.models import LeagueMember, LeagueWeek
 from dayleaf.leagues.queries import SELECT_STANDINGS, Peer, read_standing
 from dayleaf.leagues.rules import GROUP_SIZE, get_tier
 from dayleaf.users.models import User
@@ -39,7 +43,7 @@ UPDATE_POINTS = (
     .execution_options(synchronize_session=False)
 )
 
-SELECT_GROUPS = (
+SELECT_LAST_GROUP = (
     select(
         LeagueWeek.group_id,
         LeagueWeek.group_number,
@@ -49,28 +53,22 @@ SELECT_GROUPS = (
         .label("member_ids"),
     )
     .where(LeagueWeek.week_start == bindparam("week_start"), LeagueWeek.tier == bindparam("tier"))
+    .order_by(LeagueWeek.group_number.desc())
+    .limit(1)
     # Keeps the closing job away from the group until the new member is committed.
     .with_for_update(read=True, of=LeagueWeek)
 )
-SELECT_LAST_GROUP = SELECT_GROUPS.order_by(LeagueWeek.group_number.desc()).limit(1)
-SELECT_GROUP_BY_ID = SELECT_GROUPS.where(LeagueWeek.group_id == bindparam("group_id"))
 
 
-async def record_league_points(
-    database: AsyncSession, user: User, week_start: date, preferred_group_id: UUID | None = None
-) -> None:
+async def record_league_points(database: AsyncSession, user: User, week_start: date) -> None:
     """Copy the user's weekly points, which are not 0, to their group, joining one if needed."""
-    if not user.league_enabled:
-        return
     member_ids = await database.scalar(UPDATE_POINTS, {"member_id": user.id, "week": week_start})
-    if member_ids is None:
-        member_ids = await join_group(database, user.id, week_start, preferred_group_id)
-    await publish_event(database, member_ids, LeagueChangedEvent())
+    if member_ids is None and user.league_enabled:
+        member_ids = await join_group(database, user.id, week_start)
+    await publish_event(database, member_ids or [], LeagueChangedEvent())
 
 
-async def join_group(
-    database: AsyncSession, user_id: UUID, week_start: date, preferred_group_id: UUID | None
-) -> list[UUID]:
+async def join_group(database: AsyncSession, user_id: UUID, week_start: date) -> list[UUID]:
     """Add the user to a group of their tier and return the ids of its members."""
     standings = await database.execute(
         SELECT_STANDINGS.limit(1), {"user_id": user_id, "week_start": week_start}
@@ -81,7 +79,7 @@ async def join_group(
         return []
 
     tier = get_tier(standing, week_start)
-    group_id, member_ids = await reserve_group(database, week_start, tier, preferred_group_id)
+    group_id, member_ids = await reserve_group(database, week_start, tier)
     await database.execute(
         insert(LeagueMember).values(
             user_id=user_id,
@@ -99,18 +97,11 @@ def has_vacancy(group: Row[*tuple[Any, ...]]) -> bool:
 
 
 async def reserve_group(
-    database: AsyncSession, week_start: date, tier: int, preferred_group_id: UUID | None = None
+    database: AsyncSession, week_start: date, tier: int
 ) -> tuple[UUID, list[UUID]]:
     """Return the id and members of a group with a vacancy, reserved until the transaction ends."""
     await database.execute(select(func.pg_advisory_xact_lock(week_start.toordinal(), tier)))
     parameters = {"week_start": week_start, "tier": tier}
-    if preferred_group_id is not None:
-        result = await database.execute(
-            SELECT_GROUP_BY_ID, parameters | {"group_id": preferred_group_id}
-        )
-        if (preferred_group := result.first()) and has_vacancy(preferred_group):
-            return preferred_group.group_id, preferred_group.member_ids or []
-
     last_group = (await database.execute(SELECT_LAST_GROUP, parameters)).first()
     if last_group and has_vacancy(last_group):
         return last_group.group_id, last_group.member_ids or []
@@ -126,32 +117,7 @@ async def reserve_group(
 
 
 async def apply_league_setting(database: AsyncSession, user: User, current_time: datetime) -> None:
-    """Leave or rejoin this week's league according to `user.league_enabled`."""
+    """After a change of `user.league_enabled`, notify the user's group or join one."""
     week_start = get_week_start(current_time)
-    if user.league_enabled:
-        await rejoin_league(database, user, week_start)
-    else:
-        await leave_league(database, user.id, week_start)
-
-
-async def rejoin_league(database: AsyncSession, user: User, week_start: date) -> None:
-    previous_group_id = await database.scalar(
-        delete(LeagueDeparture)
-        .where(LeagueDeparture.user_id == user.id)
-        .returning(LeagueDeparture.group_id)
-    )
     if await database.scalar(select(select_weekly_points(user.id, week_start))):
-        await record_league_points(database, user, week_start, previous_group_id)
-
-
-async def leave_league(database: AsyncSession, user_id: UUID, week_start: date) -> None:
-    result = await database.execute(
-        delete(LeagueMember)
-        .where(LeagueMember.user_id == user_id, LeagueMember.week_start == week_start)
-        .returning(LeagueMember.group_id, PEER_IDS)
-        .execution_options(synchronize_session=False)
-    )
-    if membership := result.first():
-        group_id, member_ids = membership
-        await database.merge(LeagueDeparture(user_id=user_id, group_id=group_id))
-        await publish_event(database, member_ids, LeagueChangedEvent())
+        await record_league_points(database, user, week_start)

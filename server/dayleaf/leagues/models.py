@@ -43,7 +43,7 @@ class LeagueMember(Base):
 
 
 class LeagueDeparture(Base):
-    """The group that a user left, so that leaving and rejoining does not move them to a new one."""
+    """Deprecated: only processes of release 1.0.0 use it. Drop it once none of them runs."""
 
     __tablename__ = "league_departures"
 

@@ -27,8 +27,9 @@ SELECT_MEMBERS = (
     select(
         Peer.user_id,
         User.display_name,
+        User.league_enabled,
         Peer.weekly_points,
-        exists().where(Block.blocker_id == bindparam("user_id"), Block.blocked_id == Peer.user_id),
+        exists().where(Block.blocker_id == USER_ID, Block.blocked_id == Peer.user_id),
     )
     .join_from(Peer, User, User.id == Peer.user_id)
     .where(Peer.group_id == bindparam("group_id"))
@@ -62,12 +63,15 @@ async def load_league(database: AsyncSession, user: User, current_time: datetime
             rank_zone=get_rank_zone(finished.tier, finished.rank, finished.group_size),
             new_tier=tier,
         )
+    members = []
+    if current is not None and user.league_enabled:
+        members = await load_members(database, user.id, current.group_id, tier)
     return LeagueResponse(
         tier=tier,
         ends_at=datetime.combine(week_start + timedelta(weeks=1), time(), UTC),
         current_time=current_time,
         is_enabled=user.league_enabled,
-        members=await load_members(database, user.id, current.group_id, tier) if current else [],
+        members=members,
         last_result=last_result,
     )
 
@@ -75,18 +79,20 @@ async def load_league(database: AsyncSession, user: User, current_time: datetime
 async def load_members(
     database: AsyncSession, viewer_id: UUID, group_id: UUID, tier: int
 ) -> list[LeagueMemberResponse]:
+    """Omit the members who have disabled the league. They keep their ranks."""
     result = await database.execute(SELECT_MEMBERS, {"user_id": viewer_id, "group_id": group_id})
     rows = result.all()
     return [
         LeagueMemberResponse(
             user_id=user_id,
-            display_name="" if is_blocked else display_name,
+            display_name="" if is_blocked else name,
             weekly_points=weekly_points,
             rank=rank,
             rank_zone=get_rank_zone(tier, rank, len(rows)),
             is_blocked=is_blocked,
         )
-        for rank, (user_id, display_name, weekly_points, is_blocked) in enumerate(rows, start=1)
+        for rank, (user_id, name, is_visible, weekly_points, is_blocked) in enumerate(rows, start=1)
+        if is_visible
     ]
 
 

@@ -30,7 +30,7 @@ async def full_group_member(create_account, create_group, complete_lesson):
     return account
 
 
-async def test_leaving_removes_the_user_from_the_group(
+async def test_leaving_hides_the_user_from_the_group(
     create_account, complete_lesson, set_league_enabled, get_member_ids
 ):
     leaver, other = await create_account(), await create_account()
@@ -86,18 +86,45 @@ async def test_rejoining_returns_to_the_same_group_despite_a_newer_one(
     assert await get_member_ids(full_group_member) == expected_ids
 
 
-async def test_rejoining_does_not_overfill_the_previous_group(
-    full_group_member, create_account, complete_lesson, set_league_enabled, get_member_ids
+async def test_leaving_does_not_avoid_a_demotion(
+    clock, create_account, create_group, set_league_enabled, get_league
 ):
-    await set_league_enabled(full_group_member, False)
-    await complete_lesson(await create_account())
+    account = await create_account()
+    await create_group(account, tier=3, rank=GROUP_SIZE)
+    await set_league_enabled(account, False)
+    clock.advance(timedelta(weeks=1))
 
-    await set_league_enabled(full_group_member, True)
+    await set_league_enabled(account, True)
 
-    assert await get_member_ids(full_group_member) == {str(full_group_member.id)}
+    assert (await get_league(account))["tier"] == 2
 
 
-async def test_rejoining_in_a_later_week_ignores_the_previous_group(
+async def test_leaving_changes_no_other_members_rank(
+    create_account, complete_lesson, set_league_enabled, get_league
+):
+    leaver, other = await create_account(), await create_account()
+    await complete_lesson(leaver)
+    await complete_lesson(other, answers=[1, 1, 1, 1])
+
+    await set_league_enabled(leaver, False)
+
+    assert [member["rank"] for member in (await get_league(other))["members"]] == [2]
+
+
+async def test_points_earned_after_leaving_count_towards_that_weeks_rank(
+    create_account, complete_lesson, set_league_enabled, get_league
+):
+    leaver, other = await create_account(), await create_account()
+    await complete_lesson(other)
+    await complete_lesson(leaver, answers=[1, 1, 1, 1])
+    await set_league_enabled(leaver, False)
+
+    await complete_lesson(leaver)
+
+    assert [member["rank"] for member in (await get_league(other))["members"]] == [2]
+
+
+async def test_rejoining_in_a_later_week_joins_a_new_group(
     clock, full_group_member, complete_lesson, set_league_enabled, get_member_ids
 ):
     await set_league_enabled(full_group_member, False)
