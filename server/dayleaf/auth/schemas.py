@@ -16,6 +16,8 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 # Keyboards and apps for right-to-left scripts add these invisibly around Latin text.
 DIRECTIONAL_CONTROL = regex.compile(r"\p{Bidi_Control}")
+# Python's mail headers decode RFC 2047 encoded words, which would change the recipient.
+ENCODED_WORD_PREFIX = "=?"
 
 
 def normalize_email(text: str) -> str:
@@ -23,6 +25,10 @@ def normalize_email(text: str) -> str:
     if len(address) > MAX_EMAIL_LENGTH:
         raise create_field_error(
             ErrorCode.INVALID_EMAIL, f"must have at most {MAX_EMAIL_LENGTH} characters"
+        )
+    if ENCODED_WORD_PREFIX in address:
+        raise create_field_error(
+            ErrorCode.INVALID_EMAIL, f"must not contain {ENCODED_WORD_PREFIX!r}"
         )
     try:
         return validate_email(address, check_deliverability=False).normalized

@@ -42,8 +42,11 @@ async def test_requesting_a_code_creates_no_account(receive_code_mail, database)
     assert await database.scalar(text("SELECT count(*) FROM users")) == 0
 
 
-async def test_invalid_email_sends_no_mail(client, mails):
-    response = await request_code(client, "reader@example.com\nBcc: other@example.com")
+@pytest.mark.parametrize(
+    "email", ["reader@example.com\nBcc: other@example.com", "=?utf-8?q?reader?=@example.com"]
+)
+async def test_invalid_email_sends_no_mail(client, mails, email):
+    response = await request_code(client, email)
 
     assert get_error(response) == (422, "invalid_email")
     assert not mails
