@@ -17,6 +17,7 @@ from dayleaf.auth.sessions import (
 )
 from dayleaf.auth.settings import SessionSettings
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.reports.service import apply_earlier_reports
 from dayleaf.users.models import User
 from dayleaf.users.service import create_user, load_user_response
 
@@ -59,7 +60,9 @@ async def prove_email(
         )
     if must_remove_credentials:
         await remove_credentials(database, user, current_time)
-    user.email_verified_at = user.email_verified_at or current_time
+    if user.email_verified_at is None:
+        user.email_verified_at = current_time
+        await apply_earlier_reports(database, user.id, current_time)
     return EmailProof(user, were_credentials_removed=must_remove_credentials)
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dayleaf.lessons.models import ContentSource
+from dayleaf.lessons.models import ContentSource, LessonContent
 from dayleaf.lessons.withdrawal import lock_content, withdraw_content
 from dayleaf.rate_limits.service import RateLimit
 from dayleaf.reports.models import Report, ReportReason, ReportTargetType
@@ -47,9 +47,32 @@ async def submit_report(
             index_elements=[Report.reporter_id, Report.target_type, Report.target_id], set_=details
         )
     )
+    if content is not None:
+        await apply_withdrawal_threshold(database, content, current_time)
+
+
+async def apply_earlier_reports(
+    database: AsyncSession, reporter_id: UUID, current_time: datetime
+) -> None:
+    """Apply the reports that the user sent before their e-mail address was verified."""
+    contents = await database.scalars(
+        select(LessonContent)
+        .where(
+            LessonContent.id.in_(select(Report.content_id).where(Report.reporter_id == reporter_id))
+        )
+        .order_by(LessonContent.id)
+        .with_for_update()
+    )
+    for content in contents:
+        await apply_withdrawal_threshold(database, content, current_time)
+
+
+async def apply_withdrawal_threshold(
+    database: AsyncSession, content: LessonContent, current_time: datetime
+) -> None:
+    """Withdraw the locked `content` if it is generated and has enough verified reporters."""
     if (
-        content is not None
-        and content.source is ContentSource.GENERATED
+        content.source is ContentSource.GENERATED
         and await count_verified_reporters(database, content.id) >= WITHDRAWAL_REPORTER_COUNT
     ):
         await withdraw_content(database, content, current_time)

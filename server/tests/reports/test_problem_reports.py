@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dayleaf.chat.models import ChatMessage, ChatRole
 from dayleaf.lessons.models import QuizQuestion
 from dayleaf.reports.models import Report
+from tests.support.sign_in import verify_link
 
 
 async def load_question_ids(database, lesson):
@@ -68,6 +69,18 @@ async def test_unverified_reporters_do_not_count(content, report_content, is_wit
     await report_content(content, 3, is_verified=False)
 
     assert not await is_withdrawn(content)
+
+
+async def test_report_counts_as_soon_as_its_reporter_is_verified(
+    client, content, report_content, receive_code_mail, is_withdrawn
+):
+    await report_content(content, 2)
+    [(account, _)] = await report_content(content, 1, is_verified=False)
+    mail = await receive_code_mail(account.user.email)
+
+    await verify_link(client, mail, account.headers)
+
+    assert await is_withdrawn(content)
 
 
 async def test_one_reporter_counts_once(
@@ -151,7 +164,7 @@ def create_message(database, clock):
     return create
 
 
-async def test_reply_report_keeps_its_text_and_spares_the_content(
+async def test_reply_report_stores_its_text_and_names_no_content(
     content, create_reader, create_message, send_report, database
 ):
     account, lesson = await create_reader(content)
