@@ -17,7 +17,7 @@ from dayleaf.lessons.lifecycle import (
 from dayleaf.lessons.models import Lesson, LessonKind, LessonStatus
 from dayleaf.lessons.queries import IS_CURRENT
 from dayleaf.lessons.rules import choose_topic
-from dayleaf.lessons.selection import load_learners
+from dayleaf.lessons.selection import Learner, load_learners
 from dayleaf.topics import TopicKey
 from dayleaf.users.locking import lock_user
 from dayleaf.users.models import User
@@ -75,7 +75,7 @@ async def create_lesson(
         timeout=ON_DEMAND_TIMEOUT,
         lesson_id=lesson_id,
     )
-    await assign_contents(database, [lesson], learners, current_time, can_generate=can_generate)
+    await assign_content(database, lesson, learners, current_time, can_generate=can_generate)
     return lesson.id
 
 
@@ -85,4 +85,18 @@ async def resume_lesson(
     """Retry a failed lesson, or keep waiting for a generating one, under its user's lock."""
     learners = await load_learners(database, [lesson.user_id])
     resume_on_demand(lesson, current_time)
+    await assign_content(database, lesson, learners, current_time, can_generate=can_generate)
+
+
+async def assign_content(
+    database: AsyncSession,
+    lesson: Lesson,
+    learners: dict[UUID, Learner],
+    current_time: datetime,
+    *,
+    can_generate: bool,
+) -> None:
+    """Raise `lesson_unavailable` if there is neither a content nor a model to wait for."""
     await assign_contents(database, [lesson], learners, current_time, can_generate=can_generate)
+    if lesson.status is not LessonStatus.READY and not can_generate:
+        raise ApiError(ErrorCode.LESSON_UNAVAILABLE, "the stock catalog is not loaded")

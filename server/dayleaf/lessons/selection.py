@@ -13,7 +13,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import NullType
 
-from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.languages import Language
 from dayleaf.lessons.models import ContentSource, Lesson, LessonContent
 from dayleaf.lessons.queries import IS_SEEN
@@ -98,7 +97,7 @@ async def select_contents(
     *,
     can_generate: bool,
 ) -> dict[UUID, UUID]:
-    """Return content ids by lesson id, omitting the lessons that must wait for a generation."""
+    """Return content ids by lesson id, omitting the lessons for which there is no content yet."""
     stock_lesson_ids = {
         lesson.id
         for lesson in lessons
@@ -118,8 +117,6 @@ async def select_contents(
             candidate = choose_stock_content(
                 candidates, learner.topic_keys, learner.history, lesson.topic_key
             )
-            if candidate is None:
-                raise ApiError(ErrorCode.LESSON_UNAVAILABLE, "the stock catalog is not loaded")
         if candidate is not None:
             content_ids[lesson.id] = candidate.id
             # The user may have a second lesson in `lessons`.

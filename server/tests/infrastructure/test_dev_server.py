@@ -33,7 +33,9 @@ async def test_clock_route_sets_the_injected_clock(client, clock):
     assert clock.get_current_time() == datetime(2027, 6, 1, 8, tzinfo=UTC)
 
 
-async def test_jobs_route_runs_every_job(client):
+async def test_jobs_route_runs_every_job_even_without_the_catalog(client, create_account):
+    await create_account()
+
     assert (await client.post("/dev/jobs/run")).json()["job_names"] == [job.name for job in JOBS]
 
 
