@@ -25,6 +25,18 @@ CREDENTIALS = ApnsCredentials(
 )
 
 
+def write_apns_settings(directory):
+    """Write the key file, and return the settings that name it."""
+    path = directory / "apns.p8"
+    path.write_text(CREDENTIALS.private_key)
+    return {
+        "apns_key_file": path,
+        "apns_key_id": CREDENTIALS.key_id,
+        "apple_team_id": CREDENTIALS.team_id,
+        "apple_bundle_id": CREDENTIALS.bundle_id,
+    }
+
+
 @dataclass
 class ApnsRequest:
     headers: dict
@@ -39,6 +51,7 @@ class MockApns:
         # A connection that receives data while this is set never responds again.
         self.is_hanging = False
         self.has_hung = asyncio.Event()
+        self.base_url = None
         self.sender = None
         self.writers = []
 
@@ -94,8 +107,8 @@ async def serve_mock_apns(timeout_seconds=5.0):
     """Yield a MockApns whose `sender` is the production sender, connected to it."""
     apns = MockApns()
     server = await asyncio.start_server(apns.handle_connection, "127.0.0.1", 0)
-    base_url = f"http://127.0.0.1:{server.sockets[0].getsockname()[1]}"
-    base_urls = {environment: f"{base_url}/{environment}" for environment in ApnsEnvironment}
+    apns.base_url = f"http://127.0.0.1:{server.sockets[0].getsockname()[1]}"
+    base_urls = {environment: f"{apns.base_url}/{environment}" for environment in ApnsEnvironment}
     async with server, create_apns_http_client(timeout_seconds) as http_client:
         apns.sender = ApnsSender(CREDENTIALS, http_client, base_urls)
         yield apns

@@ -1,5 +1,6 @@
 """A mock of Google's OAuth token endpoint that verifies service-account assertions."""
 
+import json
 from functools import cache
 
 import jwt
@@ -32,6 +33,14 @@ def create_service_account(base_url):
         private_key=encode_private_key(get_private_key()),
         token_uri=f"{base_url}/token",
     )
+
+
+def write_service_account_file(directory, base_url="http://127.0.0.1"):
+    account = create_service_account(base_url)
+    private_key = account.private_key.get_secret_value()
+    path = directory / "service-account.json"
+    path.write_text(json.dumps(account.model_dump() | {"private_key": private_key}))
+    return path
 
 
 class MockGoogleOAuth:
