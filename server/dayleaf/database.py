@@ -8,7 +8,7 @@ from pathlib import Path
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, inspect, make_url
+from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, event, inspect, make_url
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -62,6 +62,13 @@ def load_metadata() -> MetaData:
     return Base.metadata
 
 
+def build_asyncpg_url(database_url: str) -> URL:
+    """Accept libpq's `sslmode`, which asyncpg calls `ssl`, so that `pg_dump` takes the same URL."""
+    url = make_url(database_url)
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
+
+
 def create_engine(
     database_url: str, *, pool_size: int, timeout_seconds: int | None = None, **options: Any
 ) -> AsyncEngine:
@@ -73,7 +80,7 @@ def create_engine(
     if timeout_seconds is not None:
         connect_args |= build_timeout_arguments(timeout_seconds)
     engine = create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        build_asyncpg_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -29,7 +29,7 @@ def main() -> None:
     asyncio.run(load_stock_catalog())
     app = create_app(settings, create_production_services(settings))
     structlog.get_logger().info("api_starting", host=settings.host, port=settings.port)
-    create_http_server(app, settings.host, settings.port).run()
+    create_http_server(app, settings).run()
 
 
 if __name__ == "__main__":

@@ -3,7 +3,8 @@
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import AfterValidator, Field, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_core import ErrorDetails
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from dayleaf.auth.settings import IdentitySettings, MailSettings, SessionSettings
 from dayleaf.billing.settings import BillingSettings
@@ -32,6 +33,8 @@ class ServerSettings(BaseSettings):
     )
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=1, le=65535)
+    # The addresses or networks of the proxies whose X-Forwarded-For header is trusted.
+    forwarded_allow_ips: str = "127.0.0.1,::1"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
 
@@ -60,8 +63,14 @@ def read_environment(settings_type: type[SettingsT]) -> SettingsT:
     try:
         return settings_type()
     except ValidationError as error:
-        problems = [
-            f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
-            for problem in error.errors()
-        ]
-        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+        problems = [format_problem(problem) for problem in error.errors()]
+    except SettingsError as error:
+        problems = [f"{error}: expected JSON"]
+    raise SystemExit("\n  ".join(["Invalid settings:", *problems]))
+
+
+def format_problem(problem: ErrorDetails) -> str:
+    """A rule over several variables has no location, and names them in its message."""
+    name = ".".join(map(str, problem["loc"])).upper()
+    message = problem["msg"].removeprefix("Value error, ")
+    return f"{name}: {message}" if name else message

@@ -44,7 +44,7 @@ async def serve_dev_app() -> None:
         await seed_content_reserve(app.state.context)
     print(f"Dayleaf dev server: http://{settings.host}:{settings.port}", flush=True)
     async with JobScheduler(app.state.context, JOBS) as app.state.scheduler:
-        await create_http_server(app, settings.host, settings.port).serve()
+        await create_http_server(app, settings).serve()
 
 
 with suppress(KeyboardInterrupt):

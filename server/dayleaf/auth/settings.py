@@ -1,16 +1,10 @@
-from typing import Annotated, Self
+from typing import Self
 
-from pydantic import BeforeValidator, Field, FilePath, SecretStr, model_validator
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic import Field, SecretStr, model_validator
+from pydantic_settings import BaseSettings
 
 from dayleaf.integrations.mailer import SmtpSecurity
-
-
-def split_on_commas(value: object) -> object:
-    return value.replace(",", " ").split() if isinstance(value, str) else value
-
-
-CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)]
+from dayleaf.setting_types import AppleKeyFile, CommaSeparatedList
 
 
 class SessionSettings(BaseSettings):
@@ -31,7 +25,7 @@ class IdentitySettings(BaseSettings):
     apple_bundle_id: str | None = None
     apple_team_id: str | None = None
     apple_sign_in_key_id: str | None = None
-    apple_sign_in_key_file: FilePath | None = None
+    apple_sign_in_key_file: AppleKeyFile | None = None
     google_client_ids: CommaSeparatedList = Field(default_factory=list)
 
     @model_validator(mode="after")

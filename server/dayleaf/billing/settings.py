@@ -3,7 +3,7 @@ from typing import Annotated, Self
 from pydantic import AfterValidator, Field, FilePath, model_validator
 from pydantic_settings import BaseSettings
 
-from dayleaf.auth.settings import CommaSeparatedList
+from dayleaf.setting_types import CommaSeparatedList, ServiceAccountFile
 
 
 def lowercase_all(values: list[str]) -> list[str]:
@@ -17,7 +17,7 @@ class BillingSettings(BaseSettings):
     android_package_name: str | None = None
     # Apple Root CA - G3, DER-encoded, as Apple publishes it.
     app_store_root_certificate_file: FilePath | None = None
-    play_service_account_file: FilePath | None = None
+    play_service_account_file: ServiceAccountFile | None = None
     # The service account that signs the Pub/Sub push subscription's requests.
     play_push_account_email: str | None = None
     # The only accounts for which sandbox and licence-tester purchases count.

@@ -1,7 +1,9 @@
 from typing import Self
 
-from pydantic import FilePath, model_validator
+from pydantic import model_validator
 from pydantic_settings import BaseSettings
+
+from dayleaf.setting_types import AppleKeyFile, ServiceAccountFile
 
 
 class PushSettings(BaseSettings):
@@ -10,8 +12,8 @@ class PushSettings(BaseSettings):
     apple_bundle_id: str | None = None
     apple_team_id: str | None = None
     apns_key_id: str | None = None
-    apns_key_file: FilePath | None = None
-    fcm_service_account_file: FilePath | None = None
+    apns_key_file: AppleKeyFile | None = None
+    fcm_service_account_file: ServiceAccountFile | None = None
 
     @model_validator(mode="after")
     def require_complete_apns_settings(self) -> Self:

@@ -1,7 +1,7 @@
 from pydantic import EmailStr, Field
 from pydantic_settings import BaseSettings
 
-from dayleaf.auth.settings import CommaSeparatedList
+from dayleaf.setting_types import CommaSeparatedList
 
 
 class WebSettings(BaseSettings):

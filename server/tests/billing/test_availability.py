@@ -8,6 +8,7 @@ from dayleaf.billing.models import EntitlementSource
 from dayleaf.billing.settings import BillingSettings
 from dayleaf.billing.stores import create_subscription_stores
 from tests.mocks.app_store import BUNDLE_ID
+from tests.mocks.google_oauth import write_service_account_file
 
 PUBLIC_URL = "https://dayleaf.example"
 
@@ -49,9 +50,11 @@ def test_unreadable_root_certificate_stops_startup():
         create_subscription_stores(settings, PUBLIC_URL)
 
 
-def test_incomplete_play_settings_are_refused():
+def test_incomplete_play_settings_are_refused(tmp_path):
+    key_file = write_service_account_file(tmp_path)
+
     with pytest.raises(ValidationError, match="PLAY_PUSH_ACCOUNT_EMAIL"):
-        BillingSettings(android_package_name="app.dayleaf", play_service_account_file=__file__)
+        BillingSettings(android_package_name="app.dayleaf", play_service_account_file=key_file)
 
 
 def test_review_accounts_are_read_as_typed(monkeypatch):

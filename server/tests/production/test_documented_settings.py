@@ -10,8 +10,8 @@ from tests.production.documentation import (
 )
 
 SERVER_VARIABLES = {name.upper() for name in Settings.model_fields}
-# Read by uvicorn, Expo and the development tools.
-TOOL_VARIABLES = {"FORWARDED_ALLOW_IPS", "EXPO_OFFLINE", "METRO_PORT", "CHROMIUM_PATH"}
+# Read by Expo and the development tools.
+TOOL_VARIABLES = {"EXPO_OFFLINE", "METRO_PORT", "CHROMIUM_PATH"}
 
 
 def list_build_variables():
