@@ -1,5 +1,6 @@
 """The per-process resources that routes, jobs and commands share."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -10,6 +11,8 @@ from dayleaf.services import Services, create_production_services
 from dayleaf.settings import Settings, load_settings
 
 AUTOCOMMIT_POOL_SIZE = 2
+# One request computes its hash while the other runs its statements.
+MAX_CONCURRENT_PASSWORD_REQUESTS = 2
 
 
 class AppContext:
@@ -35,6 +38,7 @@ class AppContext:
             timeout_seconds=settings.database_timeout_seconds,
             isolation_level="AUTOCOMMIT",
         )
+        self.password_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PASSWORD_REQUESTS)
 
     async def aclose(self) -> None:
         await self.engine.dispose()

@@ -1,4 +1,4 @@
-"""Argon2id hashing in a small thread pool, so that a burst of sign-ins stalls no other route."""
+"""Argon2id hashing outside the event loop."""
 
 import asyncio
 import secrets
@@ -11,7 +11,8 @@ from argon2.exceptions import VerifyMismatchError
 
 # OWASP's recommended parameters: 19 MiB, two passes, one lane.
 HASHER = PasswordHasher(memory_cost=19 * 1024, time_cost=2, parallelism=1)
-EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+# Each thread occupies a core while it hashes, and keeps its 19 MiB afterwards.
+EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 def normalize_password(password: str) -> str:

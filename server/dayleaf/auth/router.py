@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Depends
 
+from dayleaf.auth.admission import PASSWORD_ADMISSION
 from dayleaf.auth.challenges import SIGN_IN_PURPOSES, consume_code, consume_token
 from dayleaf.auth.dependencies import CurrentSession, OptionalSession
 from dayleaf.auth.email_proof import prove_email, start_proven_session
@@ -31,7 +32,7 @@ from dayleaf.rate_limits.service import consume_rate_limit, refund_rate_limit
 router = APIRouter(prefix="/v1/auth", tags=["auth"], dependencies=[Depends(limit_client_requests)])
 
 
-@router.post("/sign-up")
+@router.post("/sign-up", dependencies=[PASSWORD_ADMISSION])
 async def sign_up(
     body: SignUpRequest,
     context: Context,
@@ -44,7 +45,7 @@ async def sign_up(
     return await start_session(database, context.settings, user, current_time)
 
 
-@router.post("/sign-in")
+@router.post("/sign-in", dependencies=[PASSWORD_ADMISSION])
 async def sign_in(
     body: SignInRequest, context: Context, database: Database, current_time: CurrentTime
 ) -> SessionResponse:
@@ -109,7 +110,7 @@ async def verify_identity(
     )
 
 
-@router.put("/password", status_code=204)
+@router.put("/password", status_code=204, dependencies=[PASSWORD_ADMISSION])
 async def set_password(
     body: PasswordRequest,
     authentication: CurrentSession,
