@@ -48,24 +48,40 @@ async def create_morning_lessons(context: AppContext) -> None:
             exists().where(TopicChoice.user_id == User.id),
             ~exists().where(Lesson.user_id == User.id, Lesson.kind == LessonKind.DAILY, IS_CURRENT),
         )
-        async with context.session_factory() as database:
-            # A batch of one language loads only that language's contents.
-            statement = select(User.id).where(is_due).order_by(User.language, User.id)
-            user_ids = (await database.scalars(statement, {"today": today})).all()
-        lesson_count = 0
-        for batch in split_batches(user_ids):
-            lesson_count += await create_lesson_batch(context, batch, is_due, today)
-        if lesson_count:
-            logger.info("morning_lessons_created", local_date=str(today), count=lesson_count)
+        # The first pass shares the users with other workers; the second waits for those it skipped.
+        if await create_due_lessons(context, is_due, today, skip_locked=True):
+            await create_due_lessons(context, is_due, today, skip_locked=False)
+
+
+async def create_due_lessons(
+    context: AppContext, is_due: ColumnElement[bool], today: date, *, skip_locked: bool
+) -> bool:
+    """Return whether any user was due."""
+    async with context.session_factory() as database:
+        # A batch of one language loads only that language's contents.
+        statement = select(User.id).where(is_due).order_by(User.language, User.id)
+        user_ids = (await database.scalars(statement, {"today": today})).all()
+    lesson_count = 0
+    for batch in split_batches(user_ids):
+        lesson_count += await create_lesson_batch(
+            context, batch, is_due, today, skip_locked=skip_locked
+        )
+    if lesson_count:
+        logger.info("morning_lessons_created", local_date=str(today), count=lesson_count)
+    return bool(user_ids)
 
 
 async def create_lesson_batch(
-    context: AppContext, user_ids: Sequence[UUID], is_due: ColumnElement[bool], today: date
+    context: AppContext,
+    user_ids: Sequence[UUID],
+    is_due: ColumnElement[bool],
+    today: date,
+    *,
+    skip_locked: bool,
 ) -> int:
-    """Skip users whom another process has locked; the next run covers any that stay due."""
     current_time = context.services.clock.get_current_time()
     async with context.session_factory.begin() as database:
-        locked_ids = await lock_users(database, user_ids, skip_locked=True)
+        locked_ids = await lock_users(database, user_ids, skip_locked=skip_locked)
         # A statement of its own sees the lessons that earlier holders of the locks committed.
         result = await database.execute(
             select(User.id, User.language).where(User.id == ANY_USER_ID, is_due),

@@ -1,10 +1,18 @@
+import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dayleaf.lessons.models import Lesson, LessonContent
 from dayleaf.lessons.morning_run import create_morning_lessons
+from dayleaf.users.locking import lock_user
+from tests.support.polling import wait_until
+
+COUNT_LOCK_WAITS = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture(autouse=True)
@@ -78,6 +86,18 @@ async def test_lesson_requested_earlier_is_kept(lessons_api, create_account, run
     await lessons_api.request_daily(await create_account())
 
     assert await run_and_list_dates() == ["2027-03-10"]
+
+
+async def test_locked_user_gets_a_lesson_in_the_same_run(context, database, create_account):
+    account = await create_account()
+
+    async with context.session_factory.begin() as blocker:
+        await lock_user(blocker, account.id)
+        run = asyncio.create_task(create_morning_lessons(context))
+        await wait_until(lambda: database.scalar(COUNT_LOCK_WAITS))
+    await run
+
+    assert await database.scalar(select(Lesson.user_id)) == account.id
 
 
 async def test_run_requests_narration_before_the_user_opens_the_lesson(
