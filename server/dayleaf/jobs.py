@@ -16,6 +16,7 @@ from dayleaf.leagues.jobs import close_finished_weeks
 from dayleaf.leases.service import delete_expired_leases
 from dayleaf.lessons.awaiting import expire_lesson_statuses
 from dayleaf.lessons.morning_run import create_morning_lessons
+from dayleaf.lessons.withdrawal import propagate_withdrawals
 from dayleaf.narration.cleanup import clean_up_audio
 from dayleaf.narration.jobs import narrate_due_contents
 from dayleaf.notifications.jobs import delete_expired_pushes, send_android_pushes, send_ios_pushes
@@ -34,7 +35,8 @@ class Job:
 
 
 JOBS = [
-    Job("create_morning_lessons", timedelta(minutes=1), create_morning_lessons),
+    Job("propagate_withdrawals", timedelta(seconds=2), propagate_withdrawals),
+    Job("create_morning_lessons", timedelta(minutes=5), create_morning_lessons),
     Job("expire_lesson_statuses", timedelta(seconds=2), expire_lesson_statuses),
     Job(
         "generate_awaited_contents",

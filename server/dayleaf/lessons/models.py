@@ -45,6 +45,7 @@ class LessonContent(Base):
     __table_args__ = (
         UniqueConstraint("source", "language", "topic_key", "subtopic_key"),
         Index(None, "narration_due_at", postgresql_where=text("narration_due_at IS NOT NULL")),
+        Index(None, "has_outdated_copies", postgresql_where=text("has_outdated_copies")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -66,6 +67,8 @@ class LessonContent(Base):
     created_at: Mapped[datetime]
     # A withdrawn content is given to no further lesson.
     withdrawn_at: Mapped[datetime | None]
+    # True from a change of `withdrawn_at` until every lesson of this content has the new value.
+    has_outdated_copies: Mapped[bool] = mapped_column(server_default="false")
 
 
 class Lesson(Base):

@@ -45,7 +45,7 @@ async def withdraw_reported_content(
     database: AsyncSession, content_id: UUID, current_time: datetime
 ) -> str:
     content = await lock_content(database, content_id)
-    await withdraw_content(database, content, current_time)
+    withdraw_content(content, current_time)
     await resolve_reports(database, Report.content_id == content_id, current_time)
     return f"Withdrew {content.title!r}."
 
@@ -54,7 +54,7 @@ async def restore_reported_content(
     database: AsyncSession, content_id: UUID, current_time: datetime
 ) -> str:
     content = await lock_content(database, content_id)
-    await restore_content(database, content)
+    restore_content(content)
     await resolve_reports(database, Report.content_id == content_id, current_time)
     await database.execute(
         update(Report).where(Report.content_id == content_id).values(is_overruled=True)

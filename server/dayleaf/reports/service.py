@@ -75,7 +75,7 @@ async def apply_withdrawal_threshold(
         content.source is ContentSource.GENERATED
         and await count_verified_reporters(database, content.id) >= WITHDRAWAL_REPORTER_COUNT
     ):
-        await withdraw_content(database, content, current_time)
+        withdraw_content(content, current_time)
 
 
 async def count_verified_reporters(database: AsyncSession, content_id: UUID) -> int:

@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from dayleaf.generation.catalog import load_catalog
 from dayleaf.lessons import stock
-from dayleaf.lessons.models import LessonContent
+from dayleaf.lessons.models import Lesson, LessonContent
+from dayleaf.lessons.withdrawal import withdraw_content
 
 ENGLISH_LESSON, HEBREW_LESSON = (
     next(lesson for lesson in load_catalog() if lesson.language == code) for code in ("en", "he")
@@ -43,6 +44,19 @@ async def test_edited_file_does_not_lend_its_audio_to_earlier_copies(
     lesson = await lessons_api.request_daily(account)
     assert content.title == "Edited"
     assert (lesson["title"], lesson["audio_status"]) == (ENGLISH_LESSON.draft.title, "device_voice")
+
+
+async def test_removed_file_passes_a_pending_withdrawal_to_its_copies(
+    lessons_api, create_account, store_catalog, database, clock
+):
+    [content] = await store_catalog(ENGLISH_LESSON)
+    await lessons_api.request_daily(await create_account())
+    withdraw_content(content, clock.get_current_time())
+    await database.flush()
+
+    await store_catalog()
+
+    assert await database.scalar(select(Lesson.withdrawn_at)) == clock.get_current_time()
 
 
 async def test_generated_contents_are_left_alone(create_content, store_catalog):

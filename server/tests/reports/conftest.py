@@ -1,6 +1,7 @@
 import pytest
 
 from dayleaf.lessons.models import ContentSource
+from dayleaf.lessons.withdrawal import propagate_withdrawals
 
 
 @pytest.fixture
@@ -30,13 +31,14 @@ def create_reader(create_account, create_lesson, clock):
 
 
 @pytest.fixture
-def report_content(create_reader, send_report):
-    """Report `content` from each of `count` new accounts, and return them with their lessons."""
+def report_content(context, create_reader, send_report):
+    """Report `content` from `count` new accounts and run the job. Return accounts and lessons."""
 
     async def report(content, count, **options):
         readers = [await create_reader(content, **options) for _ in range(count)]
         for account, lesson in readers:
             assert (await send_report(account, lesson.id)).status_code == 204
+        await propagate_withdrawals(context)
         return readers
 
     return report

@@ -5,13 +5,14 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from dayleaf.lessons.withdrawal import propagate_withdrawals
 from dayleaf.reports.command import add_arguments, run_action
 from dayleaf.reports.models import Report
 
 
 @pytest.fixture
 def moderate(context, capsys):
-    """Run the command and return what it printed."""
+    """Run the command and the job, and return what the command printed."""
     parser = ArgumentParser()
     add_arguments(parser)
 
@@ -19,6 +20,7 @@ def moderate(context, capsys):
         capsys.readouterr()
         status = await run_action(context, parser.parse_args([str(item) for item in arguments]))
         assert status == expected_status
+        await propagate_withdrawals(context)
         return "".join(capsys.readouterr())
 
     return run
