@@ -1,5 +1,5 @@
 import { I18n } from "i18n-js";
-import { de, en, es, fr, he, pt_PT } from "make-plural/cardinals";
+import { de, en, es, fr, he, pt_PT } from "make-plural";
 
 import { formatNumber } from "@/lib/format";
 import { translations, type TranslationKey } from "@/locales";
