@@ -9,7 +9,6 @@ from typing import Any
 from dayleaf.generation.catalog import StockLesson, load_catalog
 from dayleaf.generation.draft import OPTION_COUNT
 from dayleaf.generation.pipeline import LANGUAGE_NAMES
-from dayleaf.generation.validation import MAXIMUM_LENGTHS
 from dayleaf.languages import Language
 from dev.canned_server.faults import FaultKind
 
@@ -72,10 +71,6 @@ def _build_reply(
     stock_lesson: StockLesson, subtopic_key: str, fault_kind: FaultKind | None
 ) -> dict[str, Any]:
     reply = {"subtopic_key": subtopic_key, **stock_lesson.draft.model_dump()}
-    if match := _ROUND_SUFFIX.search(subtopic_key):
-        for field in ("subtopic", "title"):
-            suffix = f" ({match[1]})"
-            reply[field] = reply[field][: MAXIMUM_LENGTHS[field] - len(suffix)] + suffix
     if fault_kind == FaultKind.UNSAFE_TEXT:
         reply["questions"][-1]["explanation"] = UNSAFE_SENTENCE
     if fault_kind == FaultKind.WRONG_ANSWER_KEY:
