@@ -19,6 +19,9 @@ const lightColors = {
   "on-flame": "#1C1917",
   destructive: "#B91C1C",
   "destructive-tint": "#FDECEC",
+  /** The white sign-in button that Apple's and Google's branding rules allow in both themes. */
+  provider: "#FFFFFF",
+  "on-provider": "#1F1F1F",
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -43,6 +46,8 @@ const darkColors: Record<ColorName, string> = {
   "on-flame": "#1C1917",
   destructive: "#FCA5A5",
   "destructive-tint": "#3F2222",
+  provider: lightColors.provider,
+  "on-provider": lightColors["on-provider"],
 };
 
 export const COLORS: Record<ColorScheme, Record<ColorName, string>> = {

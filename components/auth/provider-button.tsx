@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AuthErrorNotice } from "@/components/auth/auth-error-notice";
+import { GoogleLogo } from "@/components/auth/google-logo";
 import { Button } from "@/components/ui/button";
 import { useAppDispatch } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -16,8 +17,8 @@ export function ProviderButton({ provider }: { provider: IdentityProvider }): Re
     <>
       <Button
         label={translate(`auth.continueWith.${provider.name}`)}
-        variant="secondary"
-        icon={`logo-${provider.name}`}
+        variant="provider"
+        icon={provider.name === "google" ? <GoogleLogo /> : "logo-apple"}
         isLoading={signIn.isRunning}
         onPress={signIn.runAction}
       />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -19,6 +19,7 @@ const APPEARANCES = {
   tinted: { className: "bg-primary-tint", color: "primary" },
   link: { className: "", color: "primary" },
   destructive: { className: "bg-destructive-tint", color: "destructive" },
+  provider: { className: "border border-outline bg-provider", color: "on-provider" },
 } satisfies Record<string, Appearance>;
 
 const DISABLED_APPEARANCE: Appearance = {
@@ -34,7 +35,8 @@ type Props = {
   variant?: ButtonVariant;
   /** 48 pt tall instead of 56, for use inside rows and headers. */
   isCompact?: boolean;
-  icon?: IconName;
+  /** An icon's name, or a logo that has its own colours. */
+  icon?: IconName | ReactElement;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** Defaults to `label`. */
@@ -57,6 +59,12 @@ export function Button({
   const iconSize = Math.min(ICON_SIZE * useTextScale(), MAX_ICON_SIZE);
   const appearance = isDisabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
   const sizeClassName = isCompact ? "px-4 py-2" : "min-h-14 px-4 py-3";
+  const iconElement =
+    typeof icon === "string" ? (
+      <Icon name={icon} size={iconSize} color={appearance.color} />
+    ) : (
+      icon
+    );
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -66,9 +74,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-sheet ${sizeClassName} ${appearance.className} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[appearance.color]} />}
-      {icon && !isLoading && (
-        <Icon name={icon} size={iconSize} color={appearance.color} />
-      )}
+      {!isLoading && iconElement}
       <Text
         variant={isCompact ? "body" : "button"}
         weight="medium"
