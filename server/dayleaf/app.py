@@ -1,7 +1,7 @@
 """Assembles the API from its features."""
 
-from collections.abc import AsyncIterator, Callable
-from contextlib import AbstractAsyncContextManager, AsyncExitStack, aclosing, asynccontextmanager
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
 
@@ -62,17 +62,10 @@ ROUTERS = [
     app_links_router,
 ]
 
-# Entered in order when the process starts, and exited in reverse order when it stops.
-LIFESPANS: list[Callable[[FastAPI], AbstractAsyncContextManager[None]]] = [
-    run_event_listener,
-]
-
 
 @asynccontextmanager
-async def run_lifespans(app: FastAPI) -> AsyncIterator[None]:
-    async with aclosing(app.state.context), AsyncExitStack() as stack:
-        for lifespan in LIFESPANS:
-            await stack.enter_async_context(lifespan(app))
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with aclosing(app.state.context), run_event_listener(app):
         yield
 
 
@@ -82,7 +75,7 @@ def create_api() -> FastAPI:
         title="Dayleaf API",
         version="1.0.0",
         openapi_url=None,
-        lifespan=run_lifespans,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
     )

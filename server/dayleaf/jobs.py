@@ -6,7 +6,7 @@ from datetime import timedelta
 
 import structlog
 
-from dayleaf.auth.identity_links import revoke_apple_tokens
+from dayleaf.auth.apple_revocation import revoke_apple_tokens
 from dayleaf.auth.jobs import delete_expired_challenges, delete_expired_sessions
 from dayleaf.auth.mail_delivery import deliver_due_mail
 from dayleaf.context import AppContext

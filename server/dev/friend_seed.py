@@ -8,13 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.context import AppContext
 from dayleaf.friends.cheers import create_cheer
 from dayleaf.friends.friendships import accept_friendship, create_request
-from dayleaf.languages import Language
 from dayleaf.topics import TopicKey
 from dayleaf.users.models import User
-from dayleaf.users.service import create_user
 from dayleaf.users.topic_choices import replace_topic_choices
 from dev.history import complete_daily_lesson
 from dev.logins import load_test_logins
+from dev.users import create_named_user
 
 STREAKS_BY_FRIEND_NAME = {"Globetrotter": 9, "PageTurner": 4, "Moonbeam": 2}
 REQUESTER_NAME = "Teacup"
@@ -28,15 +27,7 @@ async def create_learner(
     database: AsyncSession, display_name: str, streak: int, current_time: datetime
 ) -> User:
     created_at = current_time - timedelta(days=streak)
-    user = await create_user(
-        database,
-        email=build_email(display_name),
-        password_hash=None,
-        language=Language.EN,
-        timezone="UTC",
-        current_time=created_at,
-    )
-    user.display_name = display_name
+    user = await create_named_user(database, build_email(display_name), display_name, created_at)
     await replace_topic_choices(database, user.id, list(TopicKey), created_at)
     for days_ago in reversed(range(streak)):
         completed_at = current_time - timedelta(days=days_ago)

@@ -8,14 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.clock import get_week_start
 from dayleaf.context import AppContext
-from dayleaf.languages import Language
 from dayleaf.leagues.membership import reserve_group
 from dayleaf.leagues.models import LeagueMember
 from dayleaf.leagues.rankings import load_league
 from dayleaf.leagues.rules import GROUP_SIZE
 from dayleaf.users.models import User
-from dayleaf.users.service import create_user
 from dev.logins import load_test_logins
+from dev.users import create_named_user
 
 RIVAL_NAMES = [
     *("StarGazer", "MapLover", "Bookworm", "NightOwl", "TeaTime", "Wanderer", "ינשוף חכם"),
@@ -30,15 +29,7 @@ async def get_or_create_rival(database: AsyncSession, index: int, current_time: 
     email = f"league{index + 1}@example.com"
     if user_id := await database.scalar(select(User.id).where(User.email == email)):
         return user_id
-    user = await create_user(
-        database,
-        email=email,
-        password_hash=None,
-        language=Language.EN,
-        timezone="UTC",
-        current_time=current_time,
-    )
-    user.display_name = RIVAL_NAMES[index]
+    user = await create_named_user(database, email, RIVAL_NAMES[index], current_time)
     return user.id
 
 

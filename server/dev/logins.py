@@ -9,13 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.auth.passwords import hash_password
 from dayleaf.context import AppContext
-from dayleaf.languages import Language
 from dayleaf.topics import TopicKey
 from dayleaf.users.models import User
-from dayleaf.users.service import create_user
 from dayleaf.users.topic_choices import replace_topic_choices
 from dev.entitlements import set_premium
 from dev.history import complete_daily_lesson
+from dev.users import create_named_user
 
 TEST_LOGINS_PATH = Path(__file__).parents[2] / "dev" / "test-logins.json"
 
@@ -39,15 +38,8 @@ async def create_seed_user(
     database: AsyncSession, login: SeedLogin, current_time: datetime
 ) -> User:
     created_at = current_time - timedelta(days=login.history_days)
-    user = await create_user(
-        database,
-        email=login.email,
-        password_hash=await hash_password(login.password),
-        language=Language.EN,
-        timezone="UTC",
-        current_time=created_at,
-    )
-    user.display_name = login.display_name
+    user = await create_named_user(database, login.email, login.display_name, created_at)
+    user.password_hash = await hash_password(login.password)
     user.email_verified_at = created_at
     if login.topic_keys:
         await replace_topic_choices(database, user.id, login.topic_keys, created_at)

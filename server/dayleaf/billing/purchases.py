@@ -16,6 +16,7 @@ from dayleaf.billing.rules import (
     is_latest_snapshot,
 )
 from dayleaf.integrations.subscription_store import SubscriptionSnapshot
+from dayleaf.users.locking import lock_users
 from dayleaf.users.models import User
 
 
@@ -45,17 +46,17 @@ async def record_purchase(
         await find_replaced_owner_id(database, source, snapshot),
         claimant_id,
     ]
-    emails_by_user_id = await lock_users(database, [id_ for id_ in candidate_ids if id_])
-    owner_id = next((id_ for id_ in candidate_ids if id_ in emails_by_user_id), None)
-    if snapshot.is_sandbox and not (
-        owner_id and emails_by_user_id[owner_id] in review_account_emails
-    ):
-        raise PurchaseRefusedError("sandbox purchases are accepted only for review accounts")
+    user_ids = await lock_users(database, [id_ for id_ in candidate_ids if id_])
+    owner_id = next((id_ for id_ in candidate_ids if id_ in user_ids), None)
+    if snapshot.is_sandbox:
+        owner_email = await database.scalar(select(User.email).where(User.id == owner_id))
+        if owner_email not in review_account_emails:
+            raise PurchaseRefusedError("sandbox purchases are accepted only for review accounts")
 
     apply_snapshot(purchase, snapshot)
     purchase.user_id = owner_id
     database.add(purchase)
-    for user_id in emails_by_user_id:
+    for user_id in user_ids:
         await refresh_entitlement(database, user_id)
     return owner_id
 
@@ -81,17 +82,6 @@ async def find_replaced_owner_id(
         return None
     replaced = await database.get(StorePurchase, (source, snapshot.replaced_purchase_id))
     return replaced.user_id if replaced else None
-
-
-async def lock_users(database: AsyncSession, user_ids: list[UUID]) -> dict[UUID, str]:
-    """Lock, in a fixed order, those of `user_ids` that exist; return their e-mail addresses."""
-    rows = await database.execute(
-        select(User.id, User.email)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-    return {row.id: row.email for row in rows}
 
 
 async def refresh_entitlement(database: AsyncSession, user_id: UUID) -> None:

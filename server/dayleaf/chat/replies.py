@@ -1,13 +1,11 @@
 """Writes the companion's reply with the language model and has the exchange moderated."""
 
 import asyncio
-import json
 from collections.abc import Sequence
 from functools import cache
 from pathlib import Path
 from string import Template
 
-from openai.types.chat import ChatCompletionMessageParam
 from pydantic import BaseModel, ConfigDict, StrictBool
 
 from dayleaf.chat.models import ChatMessage
@@ -66,7 +64,8 @@ async def generate_reply(
     }
     try:
         reply = await model.complete_json(
-            _build_messages("write_reply", payload),
+            _load_prompt("write_reply"),
+            payload,
             CompanionReply,
             max_tokens=MAX_TOKEN_COUNT,
             temperature=0.4,
@@ -75,7 +74,8 @@ async def generate_reply(
         _check_category(reply.category)
         _check_reply_text(reply.text)
         moderation = await model.complete_json(
-            _build_messages("moderate_reply", payload | {"reply": reply.text}),
+            _load_prompt("moderate_reply"),
+            payload | {"reply": reply.text},
             ReplyModeration,
             max_tokens=MAX_TOKEN_COUNT,
             temperature=0,
@@ -102,14 +102,8 @@ def _check_reply_text(text: str) -> None:
         raise LanguageModelError(ModelFailure.INVALID_REPLY, message)
 
 
-def _build_messages(prompt_name: str, payload: object) -> list[ChatCompletionMessageParam]:
-    prompt = Template(_read_prompt(prompt_name)).substitute(categories=_read_prompt("categories"))
-    return [
-        {"role": "system", "content": prompt},
-        {"role": "user", "content": json.dumps(payload, ensure_ascii=False)},
-    ]
-
-
 @cache
-def _read_prompt(name: str) -> str:
-    return (PROMPT_DIRECTORY / f"{name}.md").read_text(encoding="utf-8")
+def _load_prompt(name: str) -> str:
+    template = Template((PROMPT_DIRECTORY / f"{name}.md").read_text(encoding="utf-8"))
+    categories = (PROMPT_DIRECTORY / "categories.md").read_text(encoding="utf-8")
+    return template.substitute(categories=categories)

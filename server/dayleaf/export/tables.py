@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from dayleaf.attempts.models import Attempt, Streak
 from dayleaf.auth.models import EmailChallenge, IdentityLink, UserSession
@@ -15,9 +15,9 @@ from dayleaf.lessons.models import Lesson, QuizQuestion
 from dayleaf.notifications.models import DeviceToken
 from dayleaf.reports.models import Report
 from dayleaf.review.models import ReviewItem
+from dayleaf.statements import USER_ID
 from dayleaf.users.models import TopicChoice, User
 
-USER_ID = bindparam("user_id", type_=Uuid)
 LESSON_IDS = select(Lesson.id).where(Lesson.user_id == USER_ID)
 GROUP_IDS = select(LeagueMember.group_id).where(LeagueMember.user_id == USER_ID)
 

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.friends.models import Friendship
 from dayleaf.friends.queries import match_pair
-from dayleaf.users.models import User
+from dayleaf.users.locking import lock_users
 
 
 async def lock_user_pair(
@@ -16,12 +16,6 @@ async def lock_user_pair(
 
     Both user rows are locked, in id order, because each side has a friend limit.
     """
-    locked_ids = await database.scalars(
-        select(User.id)
-        .where(User.id.in_([user_id, other_user_id]))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-    if len(locked_ids.all()) != 2:
+    if len(await lock_users(database, [user_id, other_user_id])) != 2:
         raise ApiError(ErrorCode.NOT_FOUND, "user_id must name another existing user")
     return await database.scalar(select(Friendship).where(match_pair(user_id, other_user_id)))

@@ -1,13 +1,11 @@
 """Writes one lesson with the language model, validates it and has it reviewed."""
 
-import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 from string import Template
 
-from openai.types.chat import ChatCompletionMessageParam
 from pydantic import BaseModel, ConfigDict, StrictBool
 
 from dayleaf.generation import validation
@@ -91,7 +89,8 @@ class LessonGenerator:
             "excluded_subtopic_keys": request.excluded_subtopic_keys[-MAXIMUM_PROMPT_KEY_COUNT:],
         }
         return await self.model.complete_json(
-            _build_messages("write_lesson", payload),
+            _load_prompt("write_lesson"),
+            payload,
             GeneratedLesson,
             max_tokens=LESSON_MAX_TOKENS,
             temperature=0.8,
@@ -105,7 +104,8 @@ class LessonGenerator:
             "lesson": lesson.model_dump(),
         }
         moderation = await self.model.complete_json(
-            _build_messages("moderate_lesson", payload),
+            _load_prompt("moderate_lesson"),
+            payload,
             LessonModeration,
             max_tokens=REVIEW_MAX_TOKENS,
             temperature=0,
@@ -125,7 +125,8 @@ class LessonGenerator:
             ],
         }
         reply = await self.model.complete_json(
-            _build_messages("answer_quiz", payload),
+            _load_prompt("answer_quiz"),
+            payload,
             QuizAnswers,
             max_tokens=REVIEW_MAX_TOKENS,
             temperature=0,
@@ -146,13 +147,6 @@ def _check_lesson(lesson: GeneratedLesson, request: LessonRequest) -> None:
     if lesson.subtopic_key in request.excluded_subtopic_keys:
         message = f"subtopic_key {lesson.subtopic_key!r} already has a lesson"
         raise LessonRejectedError("repeated_subtopic", message)
-
-
-def _build_messages(prompt_name: str, payload: object) -> list[ChatCompletionMessageParam]:
-    return [
-        {"role": "system", "content": _load_prompt(prompt_name)},
-        {"role": "user", "content": json.dumps(payload, ensure_ascii=False)},
-    ]
 
 
 @cache

@@ -1,6 +1,7 @@
 """Chat completions from an OpenAI-compatible server, such as llama.cpp, vLLM or Ollama."""
 
 import asyncio
+import json
 from collections.abc import Sequence
 from enum import StrEnum
 from typing import TypeVar
@@ -43,16 +44,20 @@ class LanguageModel:
 
     async def complete_json(
         self,
-        messages: Sequence[ChatCompletionMessageParam],
+        system_prompt: str,
+        payload: object,
         reply_type: type[ReplyT],
         *,
         max_tokens: int,
         temperature: float,
         timeout_seconds: float,
     ) -> ReplyT:
-        """Send the JSON schema of `reply_type` under its class name, and validate the reply."""
+        """Send `payload` as JSON, and the schema of `reply_type` under its class name."""
         text = await self._complete_text(
-            messages,
+            [
+                {"role": "system", "content": system_prompt},
+                {"role": "user", "content": json.dumps(payload, ensure_ascii=False)},
+            ],
             max_tokens=max_tokens,
             temperature=temperature,
             timeout_seconds=timeout_seconds,

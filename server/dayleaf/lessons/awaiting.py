@@ -8,12 +8,14 @@ from sqlalchemy import ColumnElement, select
 from dayleaf.context import AppContext
 from dayleaf.events.publisher import publish_event
 from dayleaf.events.schemas import LessonReadyEvent
-from dayleaf.lessons.batches import lock_users, split_batches
+from dayleaf.lessons.batches import split_batches
 from dayleaf.lessons.lifecycle import assign_contents, expire_status
 from dayleaf.lessons.models import Lesson
 from dayleaf.lessons.queries import IS_AWAITING_CONTENT
-from dayleaf.lessons.selection import ANY_USER_ID, load_learners
+from dayleaf.lessons.selection import load_learners
 from dayleaf.narration.requests import request_narration
+from dayleaf.statements import ANY_USER_ID
+from dayleaf.users.locking import lock_users
 
 
 async def update_awaiting_lessons(

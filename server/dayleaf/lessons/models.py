@@ -130,10 +130,6 @@ class Lesson(Base):
     completed_at: Mapped[datetime | None]
     correct_count: Mapped[int | None]
 
-    @property
-    def is_completed(self) -> bool:
-        return self.completed_at is not None
-
 
 class QuizQuestion(Base):
     __tablename__ = "quiz_questions"

@@ -10,13 +10,15 @@ import structlog
 from sqlalchemy import ColumnElement, and_, exists, select
 
 from dayleaf.context import AppContext
-from dayleaf.lessons.batches import lock_users, split_batches
+from dayleaf.lessons.batches import split_batches
 from dayleaf.lessons.lifecycle import BACKGROUND_TIMEOUT, assign_contents, build_generating_lesson
 from dayleaf.lessons.models import Lesson, LessonKind
 from dayleaf.lessons.queries import IS_CURRENT
 from dayleaf.lessons.rules import choose_topic
-from dayleaf.lessons.selection import ANY_USER_ID, load_learners
+from dayleaf.lessons.selection import load_learners
 from dayleaf.narration.requests import request_narration
+from dayleaf.statements import ANY_USER_ID
+from dayleaf.users.locking import lock_users
 from dayleaf.users.models import TopicChoice, User
 
 RUN_TIME = time(3)

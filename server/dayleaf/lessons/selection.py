@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -22,6 +22,7 @@ from dayleaf.lessons.rules import (
     choose_generated_content,
     choose_stock_content,
 )
+from dayleaf.statements import ANY_USER_ID
 from dayleaf.topics import TopicKey
 from dayleaf.users.models import TopicChoice
 
@@ -33,7 +34,6 @@ def aggregate_history(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
     return func.array_agg(aggregate_order_by(column, Lesson.created_at), type_=NullType())
 
 
-ANY_USER_ID = any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 SELECT_TOPIC_CHOICES = select(TopicChoice.user_id, TopicChoice.topic_key).where(
     TopicChoice.user_id == ANY_USER_ID
 )

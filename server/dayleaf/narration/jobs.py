@@ -7,6 +7,7 @@ from uuid import UUID
 import structlog
 from sqlalchemy import ColumnElement, and_, select, update
 
+from dayleaf.backoff import calculate_backoff
 from dayleaf.context import AppContext
 from dayleaf.events.publisher import publish_event
 from dayleaf.events.schemas import AudioReadyEvent
@@ -19,17 +20,12 @@ from dayleaf.narration.encoding import narrate_script
 from dayleaf.narration.segmentation import build_script
 from dayleaf.narration.storage import get_audio_url, write_audio
 
-FIRST_RETRY_DELAY = timedelta(seconds=10)
-# The delay doubles up to about 11 minutes.
+# The retry delay doubles up to about 11 minutes.
 MAX_RETRY_DOUBLINGS = 6
 # On a full disk, audio that was unused for this long gives way to today's.
 FULL_DISK_IDLE_DURATION = timedelta(days=2)
 
 logger = structlog.get_logger()
-
-
-def calculate_retry_delay(failure_count: int) -> timedelta:
-    return FIRST_RETRY_DELAY * (1 << min(failure_count - 1, MAX_RETRY_DOUBLINGS))
 
 
 async def narrate_due_contents(context: AppContext) -> None:
@@ -118,7 +114,8 @@ async def record_narration(context: AppContext, content_id: UUID) -> None:
 async def record_narration_failure(context: AppContext, content: LessonContent) -> None:
     """Report the failure at once, so that the app offers the phone's voice while retries go on."""
     failure_count = content.narration_failure_count + 1
-    retry_time = context.services.clock.get_current_time() + calculate_retry_delay(failure_count)
+    delay = calculate_backoff(failure_count, max_doubling_count=MAX_RETRY_DOUBLINGS)
+    retry_time = context.services.clock.get_current_time() + delay
     async with context.session_factory.begin() as database:
         await database.execute(
             update(LessonContent)

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dayleaf.backoff import calculate_backoff
 from dayleaf.integrations.push import DevicePlatform, PushOutcome, PushResult
 from dayleaf.notifications.models import DeviceToken, PushDelivery
 
@@ -16,7 +17,7 @@ PUSH_LIFETIME = timedelta(hours=24)
 # A claimed delivery becomes due again after this long, in case its worker died.
 CLAIM_LEASE = timedelta(minutes=2)
 CLAIM_BATCH_SIZE = 50
-FIRST_RETRY_DELAY = timedelta(seconds=10)
+# The retry delay doubles up to about 21 minutes.
 MAX_RETRY_DOUBLINGS = 7
 
 
@@ -76,9 +77,9 @@ async def claim_due_pushes(
     return pushes
 
 
-def compute_retry_delay(attempt_count: int, retry_after: timedelta) -> timedelta:
+def calculate_retry_delay(attempt_count: int, retry_after: timedelta) -> timedelta:
     """Return an exponential, jittered delay that is never shorter than `retry_after`."""
-    backoff = FIRST_RETRY_DELAY * (1 << min(attempt_count - 1, MAX_RETRY_DOUBLINGS))
+    backoff = calculate_backoff(attempt_count, max_doubling_count=MAX_RETRY_DOUBLINGS)
     return max(backoff, retry_after) * random.uniform(1, 1.25)
 
 
@@ -96,7 +97,7 @@ async def record_push_failure(
     database: AsyncSession, push: ClaimedPush, result: PushResult, current_time: datetime
 ) -> None:
     if result.outcome is PushOutcome.TRANSIENT_FAILURE:
-        delay = compute_retry_delay(push.delivery.attempt_count, result.retry_after)
+        delay = calculate_retry_delay(push.delivery.attempt_count, result.retry_after)
         await database.execute(
             update(PushDelivery)
             .where(PushDelivery.id == push.delivery.id)

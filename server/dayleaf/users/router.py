@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
+from dayleaf.auth.apple_revocation import revoke_apple_tokens
 from dayleaf.auth.dependencies import CurrentUser
-from dayleaf.auth.identity_links import revoke_apple_tokens
 from dayleaf.dependencies import Context, CurrentTime, Database
 from dayleaf.users.deletion import delete_account
 from dayleaf.users.schemas import UserResponse, UserUpdateRequest

@@ -7,8 +7,8 @@ from fastapi.responses import HTMLResponse
 from pydantic_core import PydanticCustomError
 from sqlalchemy import select
 
+from dayleaf.auth.apple_revocation import revoke_apple_tokens
 from dayleaf.auth.challenges import consume_token, find_token_email
-from dayleaf.auth.identity_links import revoke_apple_tokens
 from dayleaf.auth.limits import MAIL_LIMIT, limit_client_requests
 from dayleaf.auth.mail_delivery import DELETION_LINK_PATH
 from dayleaf.auth.mail_requests import CurrentMailRequester

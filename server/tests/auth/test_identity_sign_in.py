@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from dayleaf.auth.identity_links import REVOCATION_RETRY_DELAY, revoke_apple_tokens
+from dayleaf.auth.apple_revocation import REVOCATION_RETRY_DELAY, revoke_apple_tokens
 from dayleaf.integrations.apple_tokens import HttpAppleTokenClient
 from dayleaf.integrations.identity_tokens import create_apple_verifier, create_google_verifier
 from tests.mocks.http_server import serve_on_loopback

@@ -6,12 +6,8 @@ from uuid import uuid4
 
 import pytest
 
-from dayleaf.narration.jobs import (
-    FIRST_RETRY_DELAY,
-    calculate_retry_delay,
-    find_due_content_id,
-    narrate_due_contents,
-)
+from dayleaf.backoff import FIRST_RETRY_DELAY, calculate_backoff
+from dayleaf.narration.jobs import MAX_RETRY_DOUBLINGS, find_due_content_id, narrate_due_contents
 from dev.canned_server.faults import Fault
 
 
@@ -130,7 +126,10 @@ async def test_failed_narration_is_retried_after_a_delay(
 
 
 def test_retry_delay_doubles_up_to_a_limit():
-    seconds = [calculate_retry_delay(count).total_seconds() for count in (1, 2, 3, 7, 5000)]
+    seconds = [
+        calculate_backoff(count, max_doubling_count=MAX_RETRY_DOUBLINGS).total_seconds()
+        for count in (1, 2, 3, 7, 5000)
+    ]
 
     assert seconds == [10, 20, 40, 640, 640]
 
@@ -162,7 +161,7 @@ async def test_narration_recovers_when_the_disk_has_space_again(
     assert (await open_and_narrate(lesson))["audio_status"] == "ready"
 
 
-async def test_full_disk_gives_up_older_audio_for_todays(
+async def test_full_disk_evicts_older_audio_for_todays(
     clock, account, lesson, create_lesson, limit_disk, open_and_narrate
 ):
     limit_disk(1)
