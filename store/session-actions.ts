@@ -1,6 +1,9 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** Resets every slice that holds an account's data. `incomplete`: no stored user or token. */
+/**
+ * Resets every slice that holds an account's data. The last two reasons arise at launch:
+ * a stored user without a token, and no stored user.
+ */
 export const sessionEnded = createAction<{
-  reason: "expired" | "incomplete" | "signed_out";
+  reason: "expired" | "signed_out" | "token_missing" | "user_missing";
 }>("session/ended");

@@ -38,7 +38,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (user && token) {
       await dispatch(openSession({ session_token: token, user }));
     } else {
-      dispatch(sessionEnded({ reason: "incomplete" }));
+      dispatch(sessionEnded({ reason: user ? "token_missing" : "user_missing" }));
     }
   };
 }

@@ -9,6 +9,7 @@ import {
   type TextSize,
   type UserResponse,
 } from "@/store/api/generated";
+import { sessionEnded } from "@/store/session-actions";
 import { sessionStarted } from "@/store/slices/session";
 
 export type PreferencesState = {
@@ -77,6 +78,13 @@ export const preferencesSlice = createSlice({
   extraReducers(builder) {
     builder
       .addCase(sessionStarted, (state, { payload }) => adoptProfile(state, payload.user))
+      // An account's unsaved choice must not reach the next account. A guest's choice must.
+      .addCase(sessionEnded, (state, { payload }) => {
+        if (payload.reason !== "user_missing") {
+          state.isLanguageUnsynced = false;
+          state.isTextSizeUnsynced = false;
+        }
+      })
       .addMatcher(
         isAnyOf(getMe.matchFulfilled, updateMe.matchFulfilled),
         (state, { payload }) => adoptProfile(state, payload),
