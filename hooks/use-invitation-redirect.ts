@@ -7,15 +7,11 @@ import { selectInvitationCode } from "@/store/slices/invitation";
 /** Selects the Friends tab, which shows an opened invitation, once the tabs are in front. */
 export function useInvitationRedirect(): void {
   const invitationCode = useAppSelector(selectInvitationCode);
-  // iOS presents one modal at a time, so the invitation's sheet waits for the password's.
-  const isPasswordPromptOpen = useAppSelector(
-    (state) => state.account.passwordPromptReason !== null,
-  );
   useFocusEffect(
     useCallback(() => {
-      if (invitationCode !== null && !isPasswordPromptOpen) {
+      if (invitationCode !== null) {
         router.navigate("/friends");
       }
-    }, [invitationCode, isPasswordPromptOpen]),
+    }, [invitationCode]),
   );
 }

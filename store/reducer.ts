@@ -19,6 +19,7 @@ import { ChatSchema, chatSlice } from "@/store/slices/chat";
 import { deviceSlice } from "@/store/slices/device";
 import { InvitationSchema, invitationSlice } from "@/store/slices/invitation";
 import { librarySlice } from "@/store/slices/library";
+import { modalsSlice } from "@/store/slices/modals";
 import { NotificationsSchema, notificationsSlice } from "@/store/slices/notifications";
 import { preferencesSlice } from "@/store/slices/preferences";
 import { quizSlice } from "@/store/slices/quiz";
@@ -36,6 +37,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     device: deviceSlice.reducer,
     invitation: persistSlice(storage, invitationSlice, InvitationSchema),
     library: persistSlice(storage, librarySlice, LibrarySchema),
+    modals: modalsSlice.reducer,
     notifications: persistSlice(storage, notificationsSlice, NotificationsSchema),
     preferences: persistSlice(storage, preferencesSlice, PreferencesSchema),
     quiz: persistSlice(storage, quizSlice, QuizSchema),

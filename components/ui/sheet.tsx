@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useModalQueue } from "@/hooks/use-modal-queue";
 import { useTranslation } from "@/hooks/use-translation";
 
 const MIN_TOP_GAP = 12;
@@ -101,24 +102,28 @@ export function SheetSurface({
   );
 }
 
+function SheetModal(props: SurfaceProps): ReactNode {
+  const canPresent = useModalQueue();
+  return (
+    canPresent && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="none"
+        onRequestClose={props.onClose}
+      >
+        <SheetSurface {...props} />
+      </Modal>
+    )
+  );
+}
+
 /**
- * A bottom sheet, open while it is mounted and its screen is focused.
- * iOS presents one modal at a time: for a second step, change this sheet's content.
+ * A bottom sheet, open while it is mounted and its screen is focused. It waits for any
+ * earlier sheet to close, so for a second step, change this sheet's content.
  */
 export function Sheet(props: SurfaceProps): ReactNode {
   // A link or a notification can open another screen, which the modal would cover.
-  if (!useIsFocused()) {
-    return null;
-  }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={props.onClose}
-    >
-      <SheetSurface {...props} />
-    </Modal>
-  );
+  return useIsFocused() && <SheetModal {...props} />;
 }
