@@ -62,7 +62,9 @@ export function useRecordingPlayback(
     };
   }, [isReady]);
 
-  useEffect(() => player.setPlaybackRate(rate, "high"), [player, rate]);
+  useEffect(() => {
+    player.setPlaybackRate(rate, "high");
+  }, [player, rate]);
 
   // Android's player would otherwise resume by itself on a seek from the end.
   useEffect(() => {
