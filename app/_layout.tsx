@@ -6,10 +6,10 @@ import { useEffect, type ReactNode } from "react";
 
 import { AccountTasks } from "@/components/app/account-tasks";
 import { DirectionRestart } from "@/components/app/direction-restart";
-import { TimeZoneRestart } from "@/components/app/time-zone-restart";
 import { WidgetSync } from "@/components/app/widget-sync";
 import { PasswordPrompt } from "@/components/auth/password-prompt";
 import { NotificationTasks } from "@/components/notifications/notification-tasks";
+import { STACK_OPTIONS } from "@/constants/navigation";
 import { useAppSelector } from "@/hooks/redux";
 import { useTheme } from "@/hooks/use-theme";
 import { selectUser } from "@/store/slices/session";
@@ -37,7 +37,7 @@ export default function RootLayout(): ReactNode {
       }}
     >
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={hasTopics}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="lessons/[id]/index" />
@@ -72,7 +72,6 @@ export default function RootLayout(): ReactNode {
       <PasswordPrompt />
       <WidgetSync />
       <DirectionRestart />
-      <TimeZoneRestart />
     </ThemeProvider>
   );
 }

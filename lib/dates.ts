@@ -6,17 +6,16 @@ import { startOfISOWeek } from "date-fns/startOfISOWeek";
 /** A calendar date as `YYYY-MM-DD`. Such strings compare in date order. */
 export type LocalDate = string;
 
-/** Returns the date of `instant` in the device's time zone. */
-export function getLocalDate(instant: Date): LocalDate {
-  return formatISO(instant, { representation: "date" });
+function formatDate(date: Date): LocalDate {
+  return formatISO(date, { representation: "date" });
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(parseISO(date), dayCount));
+  return formatDate(addDays(parseISO(date), dayCount));
 }
 
 export function getWeekStart(date: LocalDate): LocalDate {
-  return getLocalDate(startOfISOWeek(parseISO(date)));
+  return formatDate(startOfISOWeek(parseISO(date)));
 }
 
 /** Returns Monday to Sunday of the week that contains `date`. */
@@ -28,8 +27,4 @@ export function getWeekDates(date: LocalDate): LocalDate[] {
 /** Returns the Monday of the league week, which runs in UTC. */
 export function getLeagueWeekStart(instant: Date): LocalDate {
   return getWeekStart(instant.toISOString().slice(0, 10));
-}
-
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }

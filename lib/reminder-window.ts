@@ -1,6 +1,5 @@
-import { parseISO } from "date-fns/parseISO";
-
-import { addLocalDays, getLocalDate, type LocalDate } from "@/lib/dates";
+import { addLocalDays, type LocalDate } from "@/lib/dates";
+import { getLocalDate, getLocalInstant } from "@/lib/device-time";
 
 /** iOS keeps at most 64 pending notifications. */
 const REMINDER_WINDOW_SIZE = 30;
@@ -24,7 +23,7 @@ export function buildReminderWindow({
   const occurrences: ReminderOccurrence[] = [];
   let localDate = getLocalDate(currentTime);
   while (occurrences.length < REMINDER_WINDOW_SIZE) {
-    const triggerAt = parseISO(`${localDate}T${reminderTime}`);
+    const triggerAt = getLocalInstant(localDate, reminderTime);
     const isCompleted = lastCompletedDate !== null && localDate <= lastCompletedDate;
     if (triggerAt > currentTime && !isCompleted) {
       occurrences.push({ localDate, triggerAt });

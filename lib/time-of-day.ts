@@ -3,18 +3,15 @@ import type { Language } from "@/store/api/generated";
 /** A wall-clock time as `HH:MM`. */
 export type TimeOfDay = string;
 
-/**
- * The day is fixed, because on the day of a clock change some times do not exist. The year is
- * the current one, because Hermes, unlike the system's picker, ignores a zone's past offsets.
- */
+/** The zone of the dates that carry a `TimeOfDay`. Unlike the device's, it skips no time. */
+export const TIME_OF_DAY_ZONE = "UTC";
+
 export function convertTimeToDate(time: TimeOfDay): Date {
-  return new Date(`${new Date().getFullYear()}-01-15T${time}:00`);
+  return new Date(`2000-01-01T${time}Z`);
 }
 
 export function convertDateToTime(date: Date): TimeOfDay {
-  return [date.getHours(), date.getMinutes()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
+  return date.toISOString().slice(11, 16);
 }
 
 export function formatTimeOfDay(
@@ -29,5 +26,6 @@ export function formatTimeOfDay(
     hour: "numeric",
     minute: "2-digit",
     hour12: true,
+    timeZone: TIME_OF_DAY_ZONE,
   }).format(convertTimeToDate(time));
 }

@@ -1,7 +1,7 @@
 /** Each thunk rejects with an `ApiError`. None leaves a password or token in the API cache. */
 import { isPlausibleEmail, isValidPassword, normalizeEmail } from "@/lib/account-inputs";
 import { getErrorCode, type ApiError, type ApiErrorCode } from "@/lib/api-error";
-import { getDeviceTimeZone } from "@/lib/dates";
+import { getDeviceTimeZone } from "@/lib/device-time";
 import type { IdentityProvider } from "@/services/identity-provider";
 import type { AppThunk } from "@/store";
 import {

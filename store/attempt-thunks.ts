@@ -1,7 +1,7 @@
 import * as struct from "superstruct";
 
 import { getErrorCode, isPermanentRefusal } from "@/lib/api-error";
-import { getDeviceTimeZone, getLocalDate } from "@/lib/dates";
+import { getDeviceTimeZone, getLocalDate } from "@/lib/device-time";
 import { calculatePoints, countCorrectAnswers } from "@/lib/points";
 import type { AppThunk, RootState } from "@/store";
 import { dailyLoopApi } from "@/store/api/daily-loop";

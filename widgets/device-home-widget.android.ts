@@ -6,7 +6,7 @@ import {
 } from "react-native-android-widget";
 import * as struct from "superstruct";
 
-import { getLocalDate } from "@/lib/dates";
+import { getLocalDate } from "@/lib/device-time";
 import { resolveLanguage } from "@/lib/languages";
 import { parseStoredJson } from "@/lib/stored-json";
 import { getWidgetState } from "@/lib/widget-timeline";

@@ -1,7 +1,7 @@
-import { parseISO } from "date-fns/parseISO";
 import { createWidget } from "expo-widgets";
 
 import { COLORS } from "@/constants/theme";
+import { getLocalInstant } from "@/lib/device-time";
 import type { HomeWidget } from "@/services/home-widget";
 
 import { HOME_URL, WIDGET_NAME } from "./constants";
@@ -13,8 +13,7 @@ export function createDeviceHomeWidget(): HomeWidget {
     async setTimeline(timeline) {
       widget.updateTimeline(
         timeline.map(({ date, state }) => ({
-          // parseISO reads a bare date as local midnight.
-          date: parseISO(date),
+          date: getLocalInstant(date, "00:00"),
           props: { state, palettes: COLORS, url: HOME_URL },
         })),
       );

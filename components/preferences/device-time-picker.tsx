@@ -9,13 +9,18 @@ import { Sheet } from "@/components/ui/sheet";
 import { useMountEffect } from "@/hooks/use-mount-effect";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
-import { convertDateToTime, convertTimeToDate } from "@/lib/time-of-day";
+import {
+  convertDateToTime,
+  convertTimeToDate,
+  TIME_OF_DAY_ZONE,
+} from "@/lib/time-of-day";
 import type { TimePickerProps } from "@/services/time-picker";
 
 function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePickerProps): null {
   useMountEffect(() =>
     DateTimePickerAndroid.open({
       mode: "time",
+      timeZoneName: TIME_OF_DAY_ZONE,
       value: convertTimeToDate(initialTime),
       onChange: ({ type }, date) =>
         type === "set" && date ? onConfirm(convertDateToTime(date)) : onCancel(),
@@ -38,6 +43,7 @@ function IosTimePicker({
       <DateTimePicker
         mode="time"
         display="spinner"
+        timeZoneName={TIME_OF_DAY_ZONE}
         themeVariant={colorScheme}
         value={date}
         onChange={(_event, newDate) => newDate && setDate(newDate)}

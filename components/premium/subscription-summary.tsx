@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslation } from "@/hooks/use-translation";
-import { getLocalDate } from "@/lib/dates";
+import { getLocalDate } from "@/lib/device-time";
 import { formatLocalDate } from "@/lib/format";
 import type { SubscriptionResponse } from "@/store/api/generated";
 

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { TopicBadge } from "@/components/ui/topic-badge";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
-import { getLocalDate } from "@/lib/dates";
+import { getLocalDate } from "@/lib/device-time";
 import { formatLocalDate } from "@/lib/format";
 import type { TopicProgress } from "@/store/api/generated";
 import { useGetExploredSubtopicsQuery } from "@/store/api/progress";

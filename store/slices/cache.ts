@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
-import { getLocalDate, type LocalDate } from "@/lib/dates";
+import type { LocalDate } from "@/lib/dates";
+import { getLocalDate } from "@/lib/device-time";
 import {
   generatedApi,
   type HomeResponse,

@@ -1,11 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import {
-  getDeviceTimeZone,
-  getLeagueWeekStart,
-  getLocalDate,
-  type LocalDate,
-} from "@/lib/dates";
+import { getLeagueWeekStart, type LocalDate } from "@/lib/dates";
+import { getDeviceTimeZone, getLocalDate, getLocalHour } from "@/lib/device-time";
 import { getDayPeriod, type DayPeriod } from "@/lib/greeting";
 
 type Calendar = {
@@ -16,7 +12,6 @@ type Calendar = {
 };
 
 type DeviceState = Calendar & {
-  launchTimeZone: string;
   isLaunched: boolean;
   isOnline: boolean;
   isForeground: boolean;
@@ -26,7 +21,7 @@ function readCalendar(): Calendar {
   const currentTime = new Date();
   return {
     date: getLocalDate(currentTime),
-    dayPeriod: getDayPeriod(currentTime.getHours()),
+    dayPeriod: getDayPeriod(getLocalHour(currentTime)),
     leagueWeekStart: getLeagueWeekStart(currentTime),
     timeZone: getDeviceTimeZone(),
   };
@@ -36,7 +31,6 @@ export const deviceSlice = createSlice({
   name: "device",
   initialState: (): DeviceState => ({
     ...readCalendar(),
-    launchTimeZone: getDeviceTimeZone(),
     isLaunched: false,
     isOnline: true,
     isForeground: true,

@@ -78,7 +78,7 @@ describe("identity provider", () => {
 
 test("the time picker reports the chosen time as HH:MM", async () => {
   const onConfirm = jest.fn();
-  const chosenDate = new Date(2001, 0, 15, 7, 5);
+  const chosenDate = new Date("2000-01-01T07:05Z");
   await renderWithProviders(
     <NavigationContainer>
       <DeviceTimePicker

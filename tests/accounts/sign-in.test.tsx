@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import * as dates from "@/lib/dates";
+import * as deviceTime from "@/lib/device-time";
 
 import { buildHome, buildUser } from "../support/fixtures";
 import { API_URL, buildErrorResponse, MockResponse } from "../support/mock-api";
@@ -63,7 +63,9 @@ describe("password", () => {
   });
 
   test("a time zone that the server lacks does not block sign-up", async () => {
-    const zoneSpy = jest.spyOn(dates, "getDeviceTimeZone").mockReturnValue("Etc/Unknown");
+    const zoneSpy = jest
+      .spyOn(deviceTime, "getDeviceTimeZone")
+      .mockReturnValue("Etc/Unknown");
     const phone = createGuestPhone({
       "POST /v1/auth/sign-up": ({ body }) =>
         body.timezone === "UTC"

@@ -37,17 +37,21 @@ describe("a UI that mounts again on the same store", () => {
   });
 });
 
-describe("restart", () => {
-  test("a change of time zone restarts the app once", async () => {
-    const phone = await createSignedInPhone();
-    await renderApp(phone);
+test("a change of time zone moves the local date and time, without a restart", async () => {
+  const phone = await createSignedInPhone();
+  const { store } = await renderApp(phone);
 
-    setDeviceTimeZone("America/New_York");
-    await advanceTime(60_000);
+  setDeviceTimeZone("Pacific/Honolulu");
+  await advanceTime(15_000);
 
-    expect(phone.restarts).toEqual(["ltr"]);
+  expect(store.getState().device).toMatchObject({
+    date: "2027-03-09",
+    dayPeriod: "evening",
   });
+  expect(phone.restarts).toEqual([]);
+});
 
+describe("restart", () => {
   test("it returns to the same screen, and does not consume the launch link again", async () => {
     const phone = await createSignedInPhone();
     const store = await phone.launchStore();

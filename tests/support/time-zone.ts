@@ -1,6 +1,8 @@
-import { runInThisContext } from "node:vm";
+const { DateTimeFormat } = Intl;
 
-/** Changes the device's time zone. Jest's own `process.env` is a copy that Node never reads. */
+/** Changes the device's time zone as Hermes sees it: `Intl` follows, and `Date` stays in UTC. */
 export function setDeviceTimeZone(timeZone: string) {
-  runInThisContext("process").env.TZ = timeZone;
+  Intl.DateTimeFormat = function (locale, options) {
+    return new DateTimeFormat(locale, { timeZone, ...options });
+  };
 }
