@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import and_, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.auth.challenges import delete_challenges
@@ -27,10 +27,13 @@ async def delete_account(database: AsyncSession, user: User, current_time: datet
 async def delete_unshared_contents(database: AsyncSession, user_id: UUID) -> None:
     """Delete the generated contents that no other user has a lesson of."""
     is_shared = exists().where(Lesson.content_id == LessonContent.id, Lesson.user_id != user_id)
-    await database.execute(
-        delete(LessonContent).where(
-            LessonContent.source == ContentSource.GENERATED,
-            LessonContent.id.in_(select(Lesson.content_id).where(Lesson.user_id == user_id)),
-            ~is_shared,
-        )
+    is_unshared = and_(
+        LessonContent.source == ContentSource.GENERATED,
+        LessonContent.id.in_(select(Lesson.content_id).where(Lesson.user_id == user_id)),
+        ~is_shared,
     )
+    # Waits for copies in progress, which only a later statement can see.
+    await database.execute(
+        select(LessonContent.id).where(is_unshared).order_by(LessonContent.id).with_for_update()
+    )
+    await database.execute(delete(LessonContent).where(is_unshared))

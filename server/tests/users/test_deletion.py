@@ -1,8 +1,12 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select, text
 
 from dayleaf.database import load_metadata
 from dayleaf.lessons.models import ContentSource, LessonContent
+from dayleaf.lessons.on_demand import ensure_daily_lesson
+from tests.support.polling import wait_until
 from tests.support.sign_in import DEVICE_SETTINGS, EMAIL, get_profile_status, request_code, sign_up
 
 # Every table that does not cascade from `users`, and why it keeps nothing of a deleted user.
@@ -16,6 +20,10 @@ INDEPENDENT_TABLES = {
     "store_purchases": "user_id becomes NULL; the rest identifies only a store purchase",
     "used_nonces": "random values",
 }
+COUNT_LOCK_WAITS = text(
+    "SELECT count(*) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def find_cascading_table_names():
@@ -127,3 +135,21 @@ async def test_only_unshared_generated_content_is_deleted(
     await client.delete("/v1/me", headers=account.headers)
 
     assert set(await database.scalars(select(LessonContent.title))) == {"stock", "shared", "unused"}
+
+
+async def test_content_that_is_being_copied_for_another_user_is_kept(
+    client, context, database, clock, create_account, create_content, create_lesson
+):
+    account, other_account = await create_account(), await create_account()
+    content = await create_content(source=ContentSource.GENERATED)
+    await create_lesson(account, content=content)
+
+    async with context.session_factory.begin() as copying_session:
+        await ensure_daily_lesson(
+            copying_session, other_account.user, clock.get_current_time(), can_generate=True
+        )
+        deletion = asyncio.create_task(client.delete("/v1/me", headers=account.headers))
+        await wait_until(lambda: database.scalar(COUNT_LOCK_WAITS))
+    (await deletion).raise_for_status()
+
+    assert await database.scalar(select(LessonContent.id)) == content.id
