@@ -5,11 +5,7 @@ import pytest
 from sqlalchemy import func, select
 
 from dayleaf.attempts.models import Attempt
-
-
-@pytest.fixture
-async def account(create_account):
-    return await create_account()
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -19,11 +15,11 @@ async def lesson(account, create_lesson):
 
 @pytest.fixture
 def post_attempt(client, account, lesson, build_attempt):
-    async def post(**fields):
+    async def _post_attempt(**fields):
         body = build_attempt(lesson, **fields)
         return await client.post("/v1/attempts", json=body, headers=account.headers)
 
-    return post
+    return _post_attempt
 
 
 async def count_attempts(database):
@@ -84,7 +80,7 @@ async def test_id_of_another_users_attempt_is_refused(
 
     response = await post_attempt(id=other_attempt["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "attempt_conflict")
+    assert get_error(response) == (409, "attempt_conflict")
 
 
 async def test_another_users_lesson_is_not_found(create_account, create_lesson, post_attempt):

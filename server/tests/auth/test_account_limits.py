@@ -7,8 +7,8 @@ import pytest
 from dayleaf.auth.limits import CLIENT_LIMIT, get_client_key
 from dayleaf.rate_limits.service import consume_rate_limit
 from dev.app import create_dev_app
+from tests.support.responses import get_error
 from tests.support.sign_in import (
-    get_error,
     request_code,
     sign_in,
     sign_up,

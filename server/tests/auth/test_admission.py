@@ -4,7 +4,8 @@ import pytest
 
 from dayleaf.context import MAX_CONCURRENT_PASSWORD_REQUESTS
 from tests.support.polling import wait_until
-from tests.support.sign_in import PASSWORD, get_error, request_code, sign_in, sign_up
+from tests.support.responses import get_error
+from tests.support.sign_in import PASSWORD, request_code, sign_in, sign_up
 
 
 @pytest.fixture

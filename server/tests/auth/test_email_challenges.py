@@ -4,9 +4,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
+from tests.support.responses import get_error
 from tests.support.sign_in import (
     EMAIL,
-    get_error,
     get_link_token,
     get_profile_status,
     get_session_headers,

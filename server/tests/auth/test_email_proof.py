@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.responses import get_error
 from tests.support.sign_in import (
-    get_error,
     get_profile_status,
     get_session_headers,
     sign_in,

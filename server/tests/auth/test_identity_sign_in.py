@@ -15,10 +15,10 @@ from tests.mocks.identity_provider import (
     build_claims,
     sign_claims,
 )
+from tests.support.responses import get_error
 from tests.support.sign_in import (
     DEVICE_SETTINGS,
     EMAIL,
-    get_error,
     get_profile_status,
     get_session_headers,
     sign_in,
@@ -44,7 +44,7 @@ async def mock_provider(context):
 
 @pytest.fixture
 def create_body(clock):
-    def create(provider, **claim_overrides):
+    def _create_body(provider, **claim_overrides):
         nonce = str(uuid4())
         claims = build_claims(provider, clock.get_current_time(), nonce, **claim_overrides)
         return DEVICE_SETTINGS | {
@@ -54,7 +54,7 @@ def create_body(clock):
             "authorization_code": f"code-{nonce}" if provider == "apple" else None,
         }
 
-    return create
+    return _create_body
 
 
 async def submit_identity(client, body):

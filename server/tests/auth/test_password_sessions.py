@@ -8,9 +8,9 @@ from sqlalchemy import func, select
 from dayleaf.auth.jobs import delete_expired_sessions
 from dayleaf.auth.models import UserSession
 from dayleaf.users.models import User
+from tests.support.responses import get_error
 from tests.support.sign_in import (
     EMAIL,
-    get_error,
     get_profile_status,
     get_session_headers,
     sign_in,

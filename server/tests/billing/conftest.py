@@ -32,27 +32,22 @@ def services(services, signer):
 
 
 @pytest.fixture
-def now(clock):
+def current_time(clock):
     return clock.get_current_time()
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def submit_purchase(client):
-    async def submit(account, store, proof):
+    async def _submit_purchase(account, store, proof):
         body = {"store": store, "proof": proof}
         return await client.post("/v1/purchases", json=body, headers=account.headers)
 
-    return submit
+    return _submit_purchase
 
 
 @pytest.fixture
 def get_subscription(client):
-    async def get(account):
+    async def _get_subscription(account):
         return (await client.get("/v1/premium", headers=account.headers)).json()["subscription"]
 
-    return get
+    return _get_subscription

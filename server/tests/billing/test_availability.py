@@ -33,14 +33,16 @@ def test_no_store_is_configured_by_default():
     assert create_subscription_stores(BillingSettings(), PUBLIC_URL) == {}
 
 
-async def test_root_certificate_file_is_the_trust_anchor(signer, now, tmp_path):
+async def test_root_certificate_file_is_the_trust_anchor(signer, current_time, tmp_path):
     path = tmp_path / "root.cer"
     path.write_bytes(signer.root_certificate.public_bytes(Encoding.DER))
     settings = BillingSettings(apple_bundle_id=BUNDLE_ID, app_store_root_certificate_file=path)
 
     store = create_subscription_stores(settings, PUBLIC_URL)[EntitlementSource.IOS]
 
-    assert (await store.verify_purchase(signer.sign_transaction(now), now)).purchase_id == "1000"
+    assert (
+        await store.verify_purchase(signer.sign_transaction(current_time), current_time)
+    ).purchase_id == "1000"
 
 
 def test_unreadable_root_certificate_stops_startup():

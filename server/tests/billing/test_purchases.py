@@ -8,12 +8,13 @@ from dayleaf.lessons.models import LessonKind
 from dayleaf.users.models import User
 from tests.mocks.app_store import AppStoreSigner
 from tests.mocks.play_store import build_subscription
+from tests.support.responses import get_error
 
 MONTH = timedelta(days=30)
 
 
-async def test_app_store_purchase_grants_premium(account, signer, now, submit_purchase):
-    proof = signer.sign_transaction(now, appAccountToken=str(account.id))
+async def test_app_store_purchase_grants_premium(account, signer, current_time, submit_purchase):
+    proof = signer.sign_transaction(current_time, appAccountToken=str(account.id))
 
     response = await submit_purchase(account, "ios", proof)
 
@@ -26,9 +27,9 @@ async def test_app_store_purchase_grants_premium(account, signer, now, submit_pu
 
 
 async def test_home_shows_premium_until_the_period_ends(
-    account, signer, now, clock, client, submit_purchase
+    account, signer, current_time, clock, client, submit_purchase
 ):
-    await submit_purchase(account, "ios", signer.sign_transaction(now))
+    await submit_purchase(account, "ios", signer.sign_transaction(current_time))
 
     during_period = await client.get("/v1/home", headers=account.headers)
     clock.advance(MONTH)
@@ -38,9 +39,9 @@ async def test_home_shows_premium_until_the_period_ends(
 
 
 async def test_extra_lesson_stays_readable_after_premium_ends(
-    account, signer, now, clock, client, create_lesson, submit_purchase
+    account, signer, current_time, clock, client, create_lesson, submit_purchase
 ):
-    await submit_purchase(account, "ios", signer.sign_transaction(now))
+    await submit_purchase(account, "ios", signer.sign_transaction(current_time))
     lesson = await create_lesson(account, kind=LessonKind.EXTRA)
     clock.advance(MONTH)
 
@@ -49,8 +50,12 @@ async def test_extra_lesson_stays_readable_after_premium_ends(
     assert response.json()["body"] == lesson.body
 
 
-async def test_play_purchase_is_granted_and_acknowledged_once(account, play, now, submit_purchase):
-    play.subscriptions_by_token["t1"] = build_subscription(now + MONTH, account_id=str(account.id))
+async def test_play_purchase_is_granted_and_acknowledged_once(
+    account, play, current_time, submit_purchase
+):
+    play.subscriptions_by_token["t1"] = build_subscription(
+        current_time + MONTH, account_id=str(account.id)
+    )
 
     await submit_purchase(account, "android", "t1")
     response = await submit_purchase(account, "android", "t1")
@@ -59,8 +64,8 @@ async def test_play_purchase_is_granted_and_acknowledged_once(account, play, now
     assert play.acknowledged_tokens == ["t1"]
 
 
-async def test_failed_acknowledgement_keeps_the_grant(account, play, now, submit_purchase):
-    play.subscriptions_by_token["t1"] = build_subscription(now + MONTH)
+async def test_failed_acknowledgement_keeps_the_grant(account, play, current_time, submit_purchase):
+    play.subscriptions_by_token["t1"] = build_subscription(current_time + MONTH)
     play.failing_methods.add("POST")
 
     response = await submit_purchase(account, "android", "t1")
@@ -83,13 +88,17 @@ async def test_play_outage_is_a_retryable_error(account, play, submit_purchase):
 
     response = await submit_purchase(account, "android", "t1")
 
-    assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+    assert get_error(response) == (503, "store_unavailable")
 
 
-async def test_forged_purchase_grants_nothing(account, now, submit_purchase, get_subscription):
-    response = await submit_purchase(account, "ios", AppStoreSigner().sign_transaction(now))
+async def test_forged_purchase_grants_nothing(
+    account, current_time, submit_purchase, get_subscription
+):
+    response = await submit_purchase(
+        account, "ios", AppStoreSigner().sign_transaction(current_time)
+    )
 
-    assert (response.status_code, response.json()["code"]) == (422, "purchase_invalid")
+    assert get_error(response) == (422, "purchase_invalid")
     assert await get_subscription(account) is None
 
 
@@ -98,23 +107,27 @@ async def test_forged_purchase_grants_nothing(account, now, submit_purchase, get
     [{"bundleId": "com.example.other"}, {"productId": "coins"}, {"environment": "Sandbox"}],
 )
 async def test_wrong_app_product_or_environment_grants_nothing(
-    account, signer, now, submit_purchase, get_subscription, overrides
+    account, signer, current_time, submit_purchase, get_subscription, overrides
 ):
-    response = await submit_purchase(account, "ios", signer.sign_transaction(now, **overrides))
+    response = await submit_purchase(
+        account, "ios", signer.sign_transaction(current_time, **overrides)
+    )
 
     assert response.json()["code"] == "purchase_invalid"
     assert await get_subscription(account) is None
 
 
-async def test_expired_purchase_grants_nothing(account, signer, now, submit_purchase):
-    response = await submit_purchase(account, "ios", signer.sign_transaction(now - MONTH))
+async def test_expired_purchase_grants_nothing(account, signer, current_time, submit_purchase):
+    response = await submit_purchase(account, "ios", signer.sign_transaction(current_time - MONTH))
 
     assert response.json()["subscription"] is None
 
 
-async def test_review_account_may_buy_in_the_sandbox(create_account, signer, now, submit_purchase):
+async def test_review_account_may_buy_in_the_sandbox(
+    create_account, signer, current_time, submit_purchase
+):
     reviewer = await create_account(email="review@example.com")
-    proof = signer.sign_transaction(now, environment="Sandbox")
+    proof = signer.sign_transaction(current_time, environment="Sandbox")
 
     response = await submit_purchase(reviewer, "ios", proof)
 
@@ -122,10 +135,10 @@ async def test_review_account_may_buy_in_the_sandbox(create_account, signer, now
 
 
 async def test_purchase_made_for_another_account_goes_to_that_account(
-    account, create_account, signer, now, submit_purchase, get_subscription
+    account, create_account, signer, current_time, submit_purchase, get_subscription
 ):
     buyer = await create_account()
-    proof = signer.sign_transaction(now, appAccountToken=str(buyer.id))
+    proof = signer.sign_transaction(current_time, appAccountToken=str(buyer.id))
 
     response = await submit_purchase(account, "ios", proof)
 
@@ -135,10 +148,10 @@ async def test_purchase_made_for_another_account_goes_to_that_account(
 
 
 async def test_simultaneous_claims_of_one_purchase_have_one_winner(
-    create_account, signer, now, submit_purchase
+    create_account, signer, current_time, submit_purchase
 ):
     accounts = [await create_account() for _ in range(30)]
-    proof = signer.sign_transaction(now)
+    proof = signer.sign_transaction(current_time)
 
     responses = await asyncio.gather(*(submit_purchase(each, "ios", proof) for each in accounts))
 
@@ -146,9 +159,9 @@ async def test_simultaneous_claims_of_one_purchase_have_one_winner(
 
 
 async def test_restore_moves_the_purchase_of_a_deleted_account(
-    account, create_account, signer, now, database, submit_purchase
+    account, create_account, signer, current_time, database, submit_purchase
 ):
-    proof = signer.sign_transaction(now, appAccountToken=str(account.id))
+    proof = signer.sign_transaction(current_time, appAccountToken=str(account.id))
     await submit_purchase(account, "ios", proof)
     await database.execute(delete(User).where(User.id == account.id))
 
@@ -158,38 +171,42 @@ async def test_restore_moves_the_purchase_of_a_deleted_account(
 
 
 async def test_refunded_purchase_cannot_be_replayed_after_account_deletion(
-    account, create_account, signer, now, database, submit_purchase
+    account, create_account, signer, current_time, database, submit_purchase
 ):
-    refunded_at = now + timedelta(seconds=1)
-    refund = signer.sign_transaction(now, revocationDate=refunded_at, signedDate=refunded_at)
+    refunded_at = current_time + timedelta(seconds=1)
+    refund = signer.sign_transaction(
+        current_time, revocationDate=refunded_at, signedDate=refunded_at
+    )
     await submit_purchase(account, "ios", refund)
     await database.execute(delete(User).where(User.id == account.id))
 
-    response = await submit_purchase(await create_account(), "ios", signer.sign_transaction(now))
+    response = await submit_purchase(
+        await create_account(), "ios", signer.sign_transaction(current_time)
+    )
 
     assert response.json()["subscription"] is None
 
 
 async def test_resubscribing_from_another_account_benefits_the_payer(
-    account, create_account, signer, now, submit_purchase
+    account, create_account, signer, current_time, submit_purchase
 ):
     payer = await create_account()
-    lapsed = signer.sign_transaction(now - 2 * MONTH, appAccountToken=str(account.id))
+    lapsed = signer.sign_transaction(current_time - 2 * MONTH, appAccountToken=str(account.id))
     await submit_purchase(account, "ios", lapsed)
 
-    proof = signer.sign_transaction(now, appAccountToken=str(payer.id))
+    proof = signer.sign_transaction(current_time, appAccountToken=str(payer.id))
     response = await submit_purchase(payer, "ios", proof)
 
     assert response.json()["subscription"] is not None
 
 
 async def test_longest_of_two_subscriptions_is_the_entitlement(
-    account, signer, play, now, submit_purchase
+    account, signer, play, current_time, submit_purchase
 ):
-    play.subscriptions_by_token["t1"] = build_subscription(now + 2 * MONTH)
+    play.subscriptions_by_token["t1"] = build_subscription(current_time + 2 * MONTH)
     await submit_purchase(account, "android", "t1")
 
-    response = await submit_purchase(account, "ios", signer.sign_transaction(now))
+    response = await submit_purchase(account, "ios", signer.sign_transaction(current_time))
 
     assert response.json()["subscription"]["source"] == "android"
 

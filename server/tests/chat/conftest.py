@@ -24,16 +24,16 @@ def messages_path(lesson):
 
 @pytest.fixture
 def ask_question(client, account, messages_path):
-    async def ask(text="What drained the rain?", **fields):
+    async def _ask_question(text="What drained the rain?", **fields):
         body = {"text": text} | fields
         return await client.post(messages_path, json=body, headers=account.headers)
 
-    return ask
+    return _ask_question
 
 
 @pytest.fixture
 def get_chat(client, account, messages_path):
-    async def get():
+    async def _get_chat():
         return (await client.get(messages_path, headers=account.headers)).json()
 
-    return get
+    return _get_chat

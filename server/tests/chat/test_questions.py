@@ -10,6 +10,7 @@ from dayleaf.rate_limits.service import RateLimit
 from dev.canned_server.faults import Fault, FaultKind
 from dev.entitlements import set_premium
 from tests.support.polling import wait_until
+from tests.support.responses import get_error
 
 
 async def test_reply_comes_from_the_lesson(ask_question):
@@ -43,7 +44,7 @@ async def test_acceptance_6_free_user_is_refused(client, database, account, mess
         method, messages_path, json={"text": "Why?"}, headers=account.headers
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert get_error(response) == (403, "premium_required")
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
@@ -135,7 +136,7 @@ async def test_failed_model_call_is_not_counted(
 
     response = await ask_question()
 
-    assert (response.status_code, response.json()["code"]) == (503, "companion_unavailable")
+    assert get_error(response) == (503, "companion_unavailable")
     assert (await get_chat())["remaining_question_count"] == 20
 
 

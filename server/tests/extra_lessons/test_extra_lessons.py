@@ -10,6 +10,7 @@ from dayleaf.lessons.awaiting import expire_lesson_statuses
 from dayleaf.lessons.models import Lesson, LessonKind, LessonStatus
 from dayleaf.topics import TopicKey
 from dev.entitlements import set_premium
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -19,22 +20,22 @@ async def account(create_account):
 
 @pytest.fixture
 def request_lesson(client, account):
-    async def request(**body):
+    async def _request_lesson(**body):
         return await client.post("/v1/lessons/extra", json=body or None, headers=account.headers)
 
-    return request
+    return _request_lesson
 
 
 @pytest.fixture
 def add_extra_lessons(account, create_content, create_lesson):
-    async def add(count, **columns):
+    async def _add_extra_lessons(count, **columns):
         content = await create_content()
         return [
             await create_lesson(account, content=content, kind=LessonKind.EXTRA, **columns)
             for _ in range(count)
         ]
 
-    return add
+    return _add_extra_lessons
 
 
 async def test_acceptance_5_premium_user_gets_a_second_lesson_of_kind_extra(
@@ -56,7 +57,7 @@ async def test_free_user_is_refused(database, account, request_lesson):
 
     response = await request_lesson()
 
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert get_error(response) == (403, "premium_required")
 
 
 async def test_topic_need_not_be_one_of_the_users(create_content, request_lesson):

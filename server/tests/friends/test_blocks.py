@@ -1,4 +1,4 @@
-from tests.support.friends import get_error
+from tests.support.responses import get_error
 
 
 async def test_block_ends_the_friendship(friends_api, ada, ben, friendship):

@@ -5,7 +5,7 @@ import pytest
 
 from dayleaf.friends.cheers import delete_old_cheers
 from dayleaf.notifications.jobs import send_ios_pushes
-from tests.support.friends import get_error
+from tests.support.responses import get_error
 
 
 async def list_cheering_names(friends_api, account):

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.friends import get_error
+from tests.support.responses import get_error
 
 
 async def test_request_is_listed_for_both_users(friends_api, ada, ben):

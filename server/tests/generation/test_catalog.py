@@ -18,13 +18,13 @@ SOURCE_TEXT = SOURCE_PATH.read_text(encoding="utf-8")
 
 @pytest.fixture
 def write_lesson_file(tmp_path):
-    def write(text=SOURCE_TEXT, name="history/example.en.toml"):
+    def _write_lesson_file(text=SOURCE_TEXT, name="history/example.en.toml"):
         path = tmp_path / name
         path.parent.mkdir(exist_ok=True)
         path.write_bytes(text.encode())
         return path
 
-    return write
+    return _write_lesson_file
 
 
 def test_catalog_is_complete_and_meets_every_rule():

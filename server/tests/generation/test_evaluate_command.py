@@ -11,10 +11,10 @@ def run_command(monkeypatch, canned_server_url):
     monkeypatch.setenv("MODEL_BASE_URL", canned_server_url)
     monkeypatch.setenv("MODEL_NAME", "canned")
 
-    async def run(*arguments):
+    async def _run_command(*arguments):
         return await asyncio.to_thread(main, ["evaluate-model", *arguments])
 
-    return run
+    return _run_command
 
 
 async def test_report_has_pass_rate_reasons_and_latency(canned_server, run_command, capsys):

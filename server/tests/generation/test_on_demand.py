@@ -29,24 +29,24 @@ async def account(create_account, create_content):
 
 @pytest.fixture
 def generate_daily_lesson(context, lessons_api):
-    async def generate(account):
+    async def _generate_daily_lesson(account):
         lesson = await lessons_api.request_daily(account)
         await generate_awaited_contents(context)
         return await lessons_api.get_lesson(account, lesson["id"])
 
-    return generate
+    return _generate_daily_lesson
 
 
 @pytest.fixture
 def create_extra_lesson(context, clock):
-    async def create(account, topic_key):
+    async def _create_extra_lesson(account, topic_key):
         async with context.session_factory.begin() as database:
             current_time = clock.get_current_time()
             return await create_lesson_on_demand(
                 database, account.user, LessonKind.EXTRA, topic_key, current_time, can_generate=True
             )
 
-    return create
+    return _create_extra_lesson
 
 
 async def test_lesson_without_a_content_is_generating(lessons_api, account):

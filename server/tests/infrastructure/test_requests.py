@@ -14,6 +14,7 @@ from dayleaf.logs import redact_secrets
 from dayleaf.middleware import MAX_BODY_BYTES
 from dayleaf.users.models import User
 from dev.settings import create_dev_settings
+from tests.support.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 READ_PATHS = [
@@ -30,7 +31,7 @@ async def test_failed_commit_is_reported(app, client):
 
     response = await client.post("/failing-commit")
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert get_error(response) == (500, "internal_error")
 
 
 async def test_error_rolls_the_transaction_back(app, client, database, create_account):
@@ -68,7 +69,7 @@ async def test_health_fails_without_the_database(services, tmp_path):
     async with httpx2.AsyncClient(transport=transport) as client:
         response = await client.get("http://localhost/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize(

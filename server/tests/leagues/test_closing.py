@@ -11,11 +11,6 @@ from dayleaf.users.models import User
 ONE_WEEK = timedelta(weeks=1)
 
 
-@pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
 async def list_final_ranks(database):
     ranks = select(LeagueMember.final_rank).order_by(LeagueMember.weekly_points.desc())
     return list(await database.scalars(ranks))

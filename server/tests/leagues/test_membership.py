@@ -17,7 +17,7 @@ def list_member_ids(league):
     return [member["user_id"] for member in league["members"]]
 
 
-async def test_user_without_points_is_not_placed(create_account, get_league):
+async def test_user_without_points_is_in_no_group(create_account, get_league):
     league = await get_league(await create_account())
 
     assert (league["tier"], league["members"]) == (1, [])

@@ -6,6 +6,7 @@ import pytest
 
 from dayleaf.lessons.morning_run import create_morning_lessons
 from dayleaf.topics import TopicKey
+from tests.support.responses import get_error
 
 
 async def test_20_simultaneous_requests_create_one_lesson(
@@ -138,7 +139,7 @@ async def test_another_users_lesson_is_not_found(client, create_account, create_
 
     response = await client.get(f"/v1/lessons/{lesson.id}", headers=other_account.headers)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize(

@@ -22,12 +22,12 @@ async def stock_content(create_content):
 
 @pytest.fixture
 def run_and_list_dates(context, database):
-    async def run():
+    async def _run_and_list_dates():
         await create_morning_lessons(context)
         statement = select(Lesson.local_date).order_by(Lesson.local_date)
         return [str(local_date) for local_date in await database.scalars(statement)]
 
-    return run
+    return _run_and_list_dates
 
 
 @pytest.mark.parametrize(

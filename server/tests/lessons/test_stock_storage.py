@@ -15,12 +15,12 @@ ENGLISH_LESSON, HEBREW_LESSON = (
 
 @pytest.fixture
 def store_catalog(context, database, monkeypatch):
-    async def store(*lessons):
+    async def _store_catalog(*lessons):
         monkeypatch.setattr(stock, "load_catalog", lambda: lessons)
         await stock.store_stock_contents(context)
         return (await database.scalars(select(LessonContent))).all()
 
-    return store
+    return _store_catalog
 
 
 async def test_unchanged_file_keeps_its_row(store_catalog):
@@ -31,7 +31,7 @@ async def test_unchanged_file_keeps_its_row(store_catalog):
     assert second.id == first.id
 
 
-async def test_edited_file_does_not_lend_its_audio_to_earlier_copies(
+async def test_edited_file_does_not_share_its_audio_with_earlier_copies(
     lessons_api, create_account, store_catalog
 ):
     await store_catalog(ENGLISH_LESSON)
@@ -59,7 +59,7 @@ async def test_removed_file_passes_a_pending_withdrawal_to_its_copies(
     assert await database.scalar(select(Lesson.withdrawn_at)) == clock.get_current_time()
 
 
-async def test_generated_contents_are_left_alone(create_content, store_catalog):
+async def test_generated_contents_are_kept(create_content, store_catalog):
     generated = await create_content(source="generated")
 
     assert [content.id for content in await store_catalog()] == [generated.id]

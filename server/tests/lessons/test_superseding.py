@@ -15,12 +15,12 @@ async def account(create_account, create_content):
 
 @pytest.fixture
 def load_lesson_after(client, account):
-    async def load(**profile_changes):
+    async def _load_lesson_after(**profile_changes):
         await client.patch("/v1/me", json=profile_changes, headers=account.headers)
         response = await client.post("/v1/lessons/daily", headers=account.headers)
         return SimpleNamespace(**response.json())
 
-    return load
+    return _load_lesson_after
 
 
 async def test_language_change_replaces_the_lesson(load_lesson_after):

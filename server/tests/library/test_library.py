@@ -8,18 +8,13 @@ from dayleaf.library.service import PAGE_SIZE
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def add_lesson(account, create_content, create_lesson, clock):
-    async def add(title, **content_columns):
+    async def _add_lesson(title, **content_columns):
         clock.advance(timedelta(seconds=1))
         content = await create_content(title=title, **content_columns)
         return await create_lesson(account, content=content, kind="extra")
 
-    return add
+    return _add_lesson
 
 
 @pytest.fixture

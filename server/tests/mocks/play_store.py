@@ -59,7 +59,9 @@ class MockPlayApi:
             dependencies=[Depends(self.check_request)],
         )
         router.get("/subscriptionsv2/tokens/{token}")(self.get_subscription)
-        router.post("/subscriptions/{product_id}/tokens/{token}:acknowledge")(self.acknowledge)
+        router.post("/subscriptions/{product_id}/tokens/{token}:acknowledge")(
+            self.acknowledge_purchase
+        )
         self.app = FastAPI()
         self.app.include_router(router)
         self.app.include_router(self.oauth.router)
@@ -76,7 +78,7 @@ class MockPlayApi:
             raise HTTPException(400)
         return self.subscriptions_by_token[token]
 
-    async def acknowledge(self, product_id: str, token: str):
+    async def acknowledge_purchase(self, product_id: str, token: str):
         subscription = await self.get_subscription(token)
         if product_id != subscription["lineItems"][0]["productId"]:
             raise HTTPException(400)

@@ -18,11 +18,6 @@ def settings(database_url, tmp_path, canned_server_url):
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 async def lesson(account, create_lesson):
     return await create_lesson(account)
 
@@ -31,9 +26,9 @@ async def lesson(account, create_lesson):
 def open_and_narrate(context, lessons_api, account):
     """Serve the lesson, run the narration job, and return the lesson as it is served then."""
 
-    async def run(lesson):
+    async def _open_and_narrate(lesson):
         await lessons_api.get_lesson(account, lesson.id)
         await narrate_due_contents(context)
         return await lessons_api.get_lesson(account, lesson.id)
 
-    return run
+    return _open_and_narrate

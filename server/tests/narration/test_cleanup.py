@@ -9,11 +9,11 @@ from dayleaf.users.deletion import delete_account
 
 @pytest.fixture
 def clean_up_and_request(context, client):
-    async def run(audio_url):
+    async def _clean_up_and_request(audio_url):
         await clean_up_audio(context)
         return (await client.get(audio_url)).status_code
 
-    return run
+    return _clean_up_and_request
 
 
 @pytest.mark.parametrize(("idle_days", "expected_status"), [(89, 200), (91, 404)])
@@ -40,7 +40,7 @@ async def test_deleted_audio_returns_when_its_lesson_is_opened(
 
 
 @pytest.mark.parametrize(("is_shared", "expected_status"), [(False, 404), (True, 200)])
-async def test_audio_goes_with_the_only_user_of_a_generated_content(
+async def test_audio_is_deleted_with_the_only_user_of_a_generated_content(
     context,
     clock,
     account,
@@ -73,7 +73,7 @@ async def test_lost_file_is_narrated_again(client, context, settings, lesson, op
     assert (await client.get(served["audio_url"])).status_code == 200
 
 
-async def test_foreign_file_is_left_alone(context, settings):
+async def test_foreign_file_is_kept(context, settings):
     settings.audio_directory.mkdir()
     foreign_path = settings.audio_directory / "jingle.mp3"
     foreign_path.touch()

@@ -15,14 +15,14 @@ from dev.canned_server.faults import Fault
 def limit_disk(settings, monkeypatch):
     """Make the audio directory report a full disk beyond `file_count` files."""
 
-    def limit(file_count):
+    def _limit_disk(file_count):
         def check_capacity(file_descriptor):
             if len(os.listdir(settings.audio_directory)) > file_count:
                 raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
 
         monkeypatch.setattr(os, "fsync", check_capacity)
 
-    return limit
+    return _limit_disk
 
 
 async def test_text_is_served_before_its_audio(lessons_api, account, lesson):

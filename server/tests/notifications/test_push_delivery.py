@@ -37,14 +37,14 @@ def services(services, apns, fcm):
 def queue_cheer(friends_api, create_account, ada):
     """Send a cheer from Ada to a new friend with one device, and return that friend."""
 
-    async def queue(platform, **user_columns):
+    async def _queue_cheer(platform, **user_columns):
         friend = await create_account(**user_columns)
         await friends_api.save_device_token(friend, friend.id.hex, platform)
         await friends_api.create_friendship(ada, friend)
         assert (await friends_api.send_cheer(ada, friend)).status_code == 204
         return friend
 
-    return queue
+    return _queue_cheer
 
 
 async def test_push_is_in_the_friends_language(queue_cheer, context, apns, fcm):
@@ -113,21 +113,38 @@ async def test_retry_waits_for_the_providers_delay(queue_cheer, context, clock, 
     assert len(fcm.messages) == 1
 
 
-async def test_hanging_provider_stalls_nothing_and_recovers(queue_cheer, context, clock, apns, fcm):
+@pytest.fixture
+async def hanging_ios_job(queue_cheer, context, apns):
     await queue_cheer("ios")
     apns.is_hanging = True
-    hanging_job = asyncio.create_task(send_ios_pushes(context))
+    job = asyncio.create_task(send_ios_pushes(context))
     await apns.has_hung.wait()
+    yield job
+    job.cancel()
+    await asyncio.wait([job])
+
+
+async def test_hanging_provider_holds_no_database_connection(hanging_ios_job, context):
     assert context.engine.pool.checkedout() == 0
 
+
+async def test_hanging_provider_does_not_delay_the_other(
+    hanging_ios_job, queue_cheer, context, fcm
+):
     await queue_cheer("android")
+
     await send_android_pushes(context)
+
     assert len(fcm.messages) == 1
 
-    await hanging_job
+
+async def test_push_is_retried_after_its_provider_hung(hanging_ios_job, context, clock, apns):
+    await hanging_ios_job
     apns.is_hanging = False
     clock.advance(timedelta(seconds=13))
+
     await send_ios_pushes(context)
+
     assert len(apns.requests) == 1
 
 

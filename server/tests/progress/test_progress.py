@@ -10,22 +10,22 @@ async def account(create_account):
 
 @pytest.fixture
 def get_progress(client, account):
-    async def get(path=""):
+    async def _get_progress(path=""):
         return (await client.get(f"/v1/progress{path}", headers=account.headers)).json()
 
-    return get
+    return _get_progress
 
 
 @pytest.fixture
 def complete_subtopic(account, create_lesson, complete_lesson):
-    async def complete(topic_key, subtopic):
+    async def _complete_subtopic(topic_key, subtopic):
         lesson = await create_lesson(
             account, kind="extra", topic_key=topic_key, subtopic_key=subtopic, subtopic=subtopic
         )
         await complete_lesson(account, lesson)
         return lesson
 
-    return complete
+    return _complete_subtopic
 
 
 def list_week_counts(progress):

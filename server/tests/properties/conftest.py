@@ -43,7 +43,7 @@ async def services(services):
 def create_learner(create_account, create_lesson, complete_lesson, database, clock):
     """The learner missed every question of yesterday's lesson, so a review is due."""
 
-    async def create(content=None, **columns):
+    async def _create_learner(content=None, **columns):
         account = await create_account(is_premium=True, **columns)
         yesterday = clock.get_current_time() - timedelta(days=1)
         lesson = await create_lesson(
@@ -59,43 +59,43 @@ def create_learner(create_account, create_lesson, complete_lesson, database, clo
             account, build_examples(account, lesson, question_id, clock.get_current_time())
         )
 
-    return create
+    return _create_learner
 
 
 @pytest.fixture
 def send_request(client, database):
     """Send past the rate limits, which would otherwise hide the routes from later requests."""
 
-    async def send(request):
+    async def _send_request(request):
         response = await client.send(request)
         if response.status_code == 429:
             await database.execute(delete(RateLimitCounter))
             return await client.send(request)
         return response
 
-    return send
+    return _send_request
 
 
 @pytest.fixture
 def call_operation(client, send_request):
     """Send valid values, apart from `overrides`."""
 
-    async def call(operation, learner, **overrides):
+    async def _call_operation(operation, learner, **overrides):
         values = learner.build_valid_values(operation) | overrides
         return await send_request(operation.build_request(client, values, learner.account.headers))
 
-    return call
+    return _call_operation
 
 
 @pytest.fixture
 def iterate_operations(client, create_learner):
     """Pair each operation with a learner, who is replaced after a sign-out or a deletion."""
 
-    async def iterate(operations):
+    async def _iterate_operations(operations):
         learner = await create_learner()
         for operation in operations:
             if (await client.get("/v1/me", headers=learner.account.headers)).status_code == 401:
                 learner = await create_learner()
             yield operation, learner
 
-    return iterate
+    return _iterate_operations

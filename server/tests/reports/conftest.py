@@ -11,43 +11,43 @@ async def content(create_content):
 
 @pytest.fixture
 def send_report(client):
-    def send(account, target_id, target_type="lesson", reason="incorrect"):
+    def _send_report(account, target_id, target_type="lesson", reason="incorrect"):
         body = {"target_type": target_type, "target_id": str(target_id), "reason": reason}
         return client.post("/v1/reports", json=body, headers=account.headers)
 
-    return send
+    return _send_report
 
 
 @pytest.fixture
 def create_reader(create_account, create_lesson, clock):
     """Create an account and its copy of `content`."""
 
-    async def create(content, *, is_verified=True):
+    async def _create_reader(content, *, is_verified=True):
         verified_at = clock.get_current_time() if is_verified else None
         account = await create_account(email_verified_at=verified_at)
         return account, await create_lesson(account, content=content)
 
-    return create
+    return _create_reader
 
 
 @pytest.fixture
 def report_content(context, create_reader, send_report):
     """Report `content` from `count` new accounts and run the job. Return accounts and lessons."""
 
-    async def report(content, count, **options):
+    async def _report_content(content, count, **options):
         readers = [await create_reader(content, **options) for _ in range(count)]
         for account, lesson in readers:
             assert (await send_report(account, lesson.id)).status_code == 204
         await propagate_withdrawals(context)
         return readers
 
-    return report
+    return _report_content
 
 
 @pytest.fixture
 def is_withdrawn(database):
-    async def check(content):
+    async def _is_withdrawn(content):
         await database.refresh(content)
         return content.withdrawn_at is not None
 
-    return check
+    return _is_withdrawn

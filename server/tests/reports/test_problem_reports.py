@@ -149,7 +149,7 @@ async def test_withdrawal_notifies_every_reader(content, report_content, publish
 
 @pytest.fixture
 def create_message(database, clock):
-    async def create(lesson):
+    async def _create_message(lesson):
         message = ChatMessage(
             lesson_id=lesson.id,
             order=0,
@@ -161,7 +161,7 @@ def create_message(database, clock):
         await database.flush()
         return message
 
-    return create
+    return _create_message
 
 
 async def test_reply_report_stores_its_text_and_names_no_content(

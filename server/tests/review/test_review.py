@@ -36,11 +36,6 @@ class ReviewClient:
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def review(client, account):
     return ReviewClient(client, account)
 
@@ -139,7 +134,9 @@ async def test_late_answer_is_scheduled_from_its_own_date(due_question, review, 
     assert await count_days_until_due(review, clock) == 1
 
 
-async def test_retake_leaves_the_schedule_alone(account, create_lesson, complete_lesson, database):
+async def test_retake_does_not_change_the_schedule(
+    account, create_lesson, complete_lesson, database
+):
     lesson = await create_lesson(account)
     await complete_lesson(account, lesson)
 

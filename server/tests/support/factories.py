@@ -42,23 +42,28 @@ class Account:
         return {"Authorization": f"Bearer {self.token}"}
 
 
+def build_user_values(current_time, **columns):
+    return {
+        "id": uuid4(),
+        "email": f"{uuid4()}@example.com",
+        "display_name": "User",
+        "language": Language.EN,
+        "timezone": "UTC",
+        "friend_code": generate_friend_code(),
+        "created_at": current_time,
+        "last_active_at": current_time,
+    } | columns
+
+
 @pytest.fixture
 def create_account(database, settings, clock):
     numbers = count(1)
 
-    async def create(*, topic_keys=(TopicKey.HISTORY,), is_premium=False, **columns):
+    async def _create_account(*, topic_keys=(TopicKey.HISTORY,), is_premium=False, **columns):
         number = next(numbers)
         current_time = clock.get_current_time()
-        defaults = {
-            "email": f"user{number}@example.com",
-            "display_name": f"User {number}",
-            "language": Language.EN,
-            "timezone": "UTC",
-            "friend_code": generate_friend_code(),
-            "created_at": current_time,
-            "last_active_at": current_time,
-        }
-        user = User(**(defaults | columns))
+        defaults = {"email": f"user{number}@example.com", "display_name": f"User {number}"}
+        user = User(**build_user_values(current_time, **(defaults | columns)))
         database.add(user)
         await database.flush()
         database.add_all(
@@ -70,14 +75,19 @@ def create_account(database, settings, clock):
         await database.flush()
         return Account(user, token)
 
-    return create
+    return _create_account
+
+
+@pytest.fixture
+async def account(create_account):
+    return await create_account()
 
 
 @pytest.fixture
 def create_content(database, clock):
     numbers = count(1)
 
-    async def create(**columns):
+    async def _create_content(**columns):
         number = next(numbers)
         defaults = {
             "source": ContentSource.STOCK,
@@ -95,14 +105,14 @@ def create_content(database, clock):
         await database.flush()
         return content
 
-    return create
+    return _create_content
 
 
 @pytest.fixture
 def create_lesson(database, clock, create_content):
     """Create a ready lesson whose correct answers are CORRECT_ANSWERS."""
 
-    async def create(account, *, content=None, **columns):
+    async def _create_lesson(account, *, content=None, **columns):
         content = content or await create_content()
         current_time = clock.get_current_time()
         defaults = {
@@ -121,14 +131,14 @@ def create_lesson(database, clock, create_content):
         await database.flush()
         return lesson
 
-    return create
+    return _create_lesson
 
 
 @pytest.fixture
 def build_attempt(clock):
     """Build the body of POST /v1/attempts."""
 
-    def build(lesson, **fields):
+    def _build_attempt(lesson, **fields):
         return {
             "id": str(uuid4()),
             "lesson_id": str(lesson.id),
@@ -137,18 +147,18 @@ def build_attempt(clock):
             "timezone": "UTC",
         } | fields
 
-    return build
+    return _build_attempt
 
 
 @pytest.fixture
 def complete_lesson(client, create_lesson, build_attempt):
     """Submit an attempt, by default a perfect one for a new extra lesson."""
 
-    async def complete(account, lesson=None, **fields):
+    async def _complete_lesson(account, lesson=None, **fields):
         lesson = lesson or await create_lesson(account, kind=LessonKind.EXTRA)
         body = build_attempt(lesson, **({"timezone": account.user.timezone} | fields))
         response = await client.post("/v1/attempts", json=body, headers=account.headers)
         assert response.status_code == 200, response.text
         return response.json()
 
-    return complete
+    return _complete_lesson

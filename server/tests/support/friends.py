@@ -1,14 +1,11 @@
 """Fixtures that call the friends API as an account."""
 
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import insert
 
 from dayleaf.friends.models import Friendship, FriendshipStatus
-from dayleaf.languages import Language
-from dayleaf.users.friend_codes import generate_friend_code
 from dayleaf.users.models import User
+from tests.support.factories import build_user_values
 
 
 class FriendsApi:
@@ -79,34 +76,15 @@ async def friendship(friends_api, ada, ben):
 def add_friends(database, clock):
     """Insert `friend_count` new users as accepted friends of `account`."""
 
-    async def add(account, friend_count):
+    async def _add_friends(account, friend_count):
         current_time = clock.get_current_time()
-        user_ids = [uuid4() for _ in range(friend_count)]
-        await database.execute(
-            insert(User),
-            [
-                {
-                    "id": user_id,
-                    "email": f"{user_id}@example.com",
-                    "display_name": "Friend",
-                    "language": Language.EN,
-                    "timezone": "UTC",
-                    "friend_code": generate_friend_code(),
-                    "created_at": current_time,
-                    "last_active_at": current_time,
-                }
-                for user_id in user_ids
-            ],
-        )
+        users = [build_user_values(current_time) for _ in range(friend_count)]
+        await database.execute(insert(User), users)
         await database.execute(
             insert(Friendship).values(
                 addressee_id=account.id, status=FriendshipStatus.ACCEPTED, created_at=current_time
             ),
-            [{"requester_id": user_id} for user_id in user_ids],
+            [{"requester_id": user["id"]} for user in users],
         )
 
-    return add
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+    return _add_friends

@@ -1,23 +1,21 @@
 """Fixtures that create league groups and read the league as an account."""
 
 from itertools import count
-from uuid import uuid4
 
 import pytest
 
 from dayleaf.clock import get_week_start
-from dayleaf.languages import Language
 from dayleaf.leagues.models import LeagueMember, LeagueWeek
-from dayleaf.users.friend_codes import generate_friend_code
 from dayleaf.users.models import User
+from tests.support.factories import build_user_values
 
 
 @pytest.fixture
 def get_league(client):
-    async def get(account):
+    async def _get_league(account):
         return (await client.get("/v1/league", headers=account.headers)).json()
 
-    return get
+    return _get_league
 
 
 @pytest.fixture
@@ -25,22 +23,11 @@ def create_group(database, clock):
     """Create a group of the current week in which `account` has `rank`."""
     group_numbers = count(1)
 
-    async def create(account, *, tier=2, rank=1, size=30):
+    async def _create_group(account, *, tier=2, rank=1, size=30):
         current_time = clock.get_current_time()
         week_start = get_week_start(current_time)
         group = LeagueWeek(week_start=week_start, tier=tier, group_number=next(group_numbers))
-        rivals = [
-            User(
-                email=f"{uuid4()}@example.com",
-                display_name="Rival",
-                language=Language.EN,
-                timezone="UTC",
-                friend_code=generate_friend_code(),
-                created_at=current_time,
-                last_active_at=current_time,
-            )
-            for _ in range(size - 1)
-        ]
+        rivals = [User(**build_user_values(current_time)) for _ in range(size - 1)]
         database.add_all([group, *rivals])
         await database.flush()
         ranked_users = [*rivals[: rank - 1], account.user, *rivals[rank - 1 :]]
@@ -57,4 +44,4 @@ def create_group(database, clock):
         await database.flush()
         return rivals
 
-    return create
+    return _create_group

@@ -121,12 +121,12 @@ async def start_worker(process_settings):
     """Start a worker without waiting for it. Keyword arguments override its settings."""
     workers = []
 
-    async def start(module="dayleaf.worker", directory=SERVER_DIRECTORY, **settings):
+    async def _start_worker(module="dayleaf.worker", directory=SERVER_DIRECTORY, **settings):
         workers.append(worker := ServerProcess(module, process_settings | settings, directory))
         await worker.start()
         return worker
 
-    yield start
+    yield _start_worker
     for worker in workers:
         await worker.kill()
 
@@ -136,12 +136,12 @@ async def start_api(process_settings):
     """Start an API and wait until it listens. Keyword arguments override its settings."""
     apis = []
 
-    async def start(directory=SERVER_DIRECTORY, **settings):
+    async def _start_api(directory=SERVER_DIRECTORY, **settings):
         apis.append(api := ApiProcess(process_settings | settings, directory))
         await api.start()
         return api
 
-    yield start
+    yield _start_api
     for api in apis:
         await api.kill()
         await api.client.aclose()

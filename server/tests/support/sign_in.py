@@ -25,10 +25,6 @@ def receive_code_mail(client, mails):
     return request_and_read
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_session_headers(response):
     return {"Authorization": f"Bearer {response.json()['session_token']}"}
 

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.responses import get_error
 from tests.support.sign_in import (
     EMAIL,
-    get_error,
     get_link_token,
     get_profile_status,
     verify_link,
