@@ -43,7 +43,7 @@ class LeagueMember(Base):
 
 
 class LeagueDeparture(Base):
-    """Deprecated: only processes of release 1.0.0 use it. Drop it once none of them runs."""
+    """Deprecated. Only the previous release writes this table, so the next one can drop it."""
 
     __tablename__ = "league_departures"
 
