@@ -37,6 +37,7 @@ function SkipButton({
     <Touchable
       accessibilityLabel={translate(`lesson.audio.${playback.unit}.${name}`)}
       disabled={playback.length === 0}
+      isRepeatable
       onPress={() => playback.skip(direction)}
       className={ROUND_BUTTON_CLASS_NAME}
     >
@@ -80,6 +81,7 @@ function RateButton(): ReactNode {
   return (
     <Touchable
       accessibilityLabel={translate("lesson.audio.speed", { rate })}
+      isRepeatable
       onPress={() => dispatch(playbackRateChosen(getNextPlaybackRate(rate)))}
       className={ROUND_BUTTON_CLASS_NAME}
     >

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,13 +13,21 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useModalQueue } from "@/hooks/use-modal-queue";
 import { useTranslation } from "@/hooks/use-translation";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/lib/double-tap";
 
 const MIN_TOP_GAP = 12;
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  // The second tap of a double tap on the control that opens the sheet lands here.
+  const [canClose, setCanClose] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanClose(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <BottomSheetBackdrop
       {...props}
+      pressBehavior={canClose ? "close" : 0}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.55}
