@@ -1,11 +1,12 @@
 import { useCallback, useEffect } from "react";
 
-import { useAppSelector } from "@/hooks/redux";
+import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import {
   useGenerationStatus,
   type GenerationStatus,
 } from "@/hooks/use-generation-status";
-import { useCreateDailyLessonMutation } from "@/store/api/daily-loop";
+import { useRetryingTask } from "@/hooks/use-retrying-task";
+import { dailyLoopApi, useCreateDailyLessonMutation } from "@/store/api/daily-loop";
 import type { HomeView } from "@/store/home-selectors";
 import { selectIsActive } from "@/store/slices/device";
 
@@ -13,6 +14,7 @@ type DailyLesson = { status: GenerationStatus | "completed"; requestLesson: () =
 
 /** Requests today's lesson when Home has none, and waits for it for at most 30 s. */
 export function useDailyLesson({ lesson, today }: HomeView): DailyLesson {
+  const dispatch = useAppDispatch();
   const [createDailyLesson, request] = useCreateDailyLessonMutation();
   const { status, restartTimeout } = useGenerationStatus(lesson?.status, request);
   const isActive = useAppSelector(selectIsActive);
@@ -28,6 +30,18 @@ export function useDailyLesson({ lesson, today }: HomeView): DailyLesson {
       requestLesson();
     }
   }, [isMissing, isActive, today, requestLesson]);
+
+  // Untracked, so that the offline card stays on screen while the request is pending.
+  useRetryingTask(
+    isMissing && status === "offline",
+    useCallback(
+      () =>
+        dispatch(
+          dailyLoopApi.endpoints.createDailyLesson.initiate(undefined, { track: false }),
+        ),
+      [dispatch],
+    ),
+  );
 
   return { status: lesson?.is_completed ? "completed" : status, requestLesson };
 }

@@ -3,6 +3,7 @@ import { shallowEqual } from "react-redux";
 
 import { useAppSelector } from "@/hooks/redux";
 import { useLesson } from "@/hooks/use-lesson";
+import { RETRY_INTERVAL_MS } from "@/hooks/use-retrying-task";
 import { useServices } from "@/hooks/use-services";
 import { selectIsActive } from "@/store/slices/device";
 
@@ -30,14 +31,18 @@ export function useLessonPrefetch(): void {
       await audioCache.retainAudio(audioUrls);
       for (const url of audioUrls) {
         if (!isCancelled) {
-          // A failed download is tried again on the next foreground; until then it streams.
+          // A file streams until a later run has downloaded it.
           await audioCache.downloadAudio(url).catch(() => undefined);
         }
       }
     }
     void downloadAudioFiles();
+    const timer = isActive
+      ? setInterval(downloadAudioFiles, RETRY_INTERVAL_MS)
+      : undefined;
     return () => {
       isCancelled = true;
+      clearInterval(timer);
     };
   }, [audioCache, audioUrls, isActive]);
 }

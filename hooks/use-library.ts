@@ -5,7 +5,7 @@ import { useGetLibraryInfiniteQuery, type LibraryFilter } from "@/store/api/libr
 import { selectSavedLessons } from "@/store/library-selectors";
 
 export type Library = {
-  /** Undefined until the first page has loaded. */
+  /** Undefined while there is nothing to show and no page has loaded. */
   lessons: LessonSummary[] | undefined;
   /** `lessons` then holds only those saved on the phone. */
   isOffline: boolean;
@@ -23,16 +23,17 @@ export function useLibrary(filter: LibraryFilter): Library {
     useGetLibraryInfiniteQuery(filter);
   const query = { error, isFetching, fetchNextPage, refetch };
 
+  const savedMatches = savedLessons.filter(
+    ({ topic_key }) => !filter.search && topic_key === (filter.topicKey ?? topic_key),
+  );
+
   if (!isOnline || (!currentData && isNetworkError(error))) {
-    const lessons = savedLessons.filter(
-      ({ topic_key }) => !filter.search && topic_key === (filter.topicKey ?? topic_key),
-    );
-    return { ...query, lessons, isOffline: true, hasNextPage: false };
+    return { ...query, lessons: savedMatches, isOffline: true, hasNextPage: false };
   }
-  // The previous filter's lessons stay while the next ones load, so typing does not flicker.
-  const previousLessons = isFetching ? data?.pages[0]?.lessons : undefined;
+  // The previous filter's lessons, or at first the saved ones, stay while a page loads.
+  const interimLessons = isFetching ? (data?.pages[0]?.lessons ?? savedMatches) : [];
   const lessons =
     currentData?.pages.flatMap((page) => page.lessons) ??
-    (previousLessons?.length ? previousLessons : undefined);
+    (interimLessons.length > 0 ? interimLessons : undefined);
   return { ...query, lessons, isOffline: false, hasNextPage };
 }

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useAppSelector } from "@/hooks/redux";
 import { selectIsActive } from "@/store/slices/device";
 
-const RETRY_INTERVAL_MS = 30_000;
+export const RETRY_INTERVAL_MS = 30_000;
 
 /**
  * While `isPending`, runs `task` now, on reconnect, on foreground and every 30 s.

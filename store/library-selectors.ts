@@ -21,6 +21,16 @@ export const selectSavedLessons = createSelector(
   },
 );
 
+/** The lesson that Home offers without a network: an unfinished one, else the newest. */
+export function selectOfflineLesson(
+  state: RootState,
+): { id: string; title: string } | undefined {
+  return (
+    selectSavedLessons(state).find(({ is_completed }) => !is_completed) ??
+    state.cache.lessons[0]
+  );
+}
+
 /** The lessons that must work offline, but whose text or audio URL the phone lacks. */
 export function selectUnsavedLessonIds(state: RootState): string[] {
   return state.library.recentLessons

@@ -7,6 +7,7 @@ import {
   CacheSchema,
   LibrarySchema,
   PreferencesSchema,
+  ProgressSchema,
   QuizSchema,
   ReviewAnswersSchema,
   ReviewSchema,
@@ -22,6 +23,7 @@ import { librarySlice } from "@/store/slices/library";
 import { modalsSlice } from "@/store/slices/modals";
 import { NotificationsSchema, notificationsSlice } from "@/store/slices/notifications";
 import { preferencesSlice } from "@/store/slices/preferences";
+import { progressSlice } from "@/store/slices/progress";
 import { quizSlice } from "@/store/slices/quiz";
 import { reviewSlice } from "@/store/slices/review";
 import { reviewAnswersSlice } from "@/store/slices/review-answers";
@@ -40,6 +42,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     modals: modalsSlice.reducer,
     notifications: persistSlice(storage, notificationsSlice, NotificationsSchema),
     preferences: persistSlice(storage, preferencesSlice, PreferencesSchema),
+    progress: persistSlice(storage, progressSlice, ProgressSchema),
     quiz: persistSlice(storage, quizSlice, QuizSchema),
     review: persistSlice(storage, reviewSlice, ReviewSchema),
     reviewAnswers: persistSlice(storage, reviewAnswersSlice, ReviewAnswersSchema),

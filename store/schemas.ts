@@ -80,6 +80,18 @@ export const PreferencesSchema = struct.type({
   resumePath: struct.nullable(struct.string()),
 });
 
+export const ProgressSchema = struct.type({
+  latest: struct.nullable(
+    struct.type({
+      best_streak: struct.number(),
+      lesson_count: struct.number(),
+      retained_fact_count: struct.number(),
+      weeks: struct.array(struct.type({ week_start: DateSchema })),
+      topics: struct.array(struct.type({ topic_key: TopicKeySchema })),
+    }),
+  ),
+});
+
 export const QuizSchema = struct.type({
   progressByLessonId: struct.record(
     struct.string(),
@@ -128,4 +140,5 @@ export const SessionSchema = struct.type({
       topic_keys: struct.array(TopicKeySchema),
     }),
   ),
+  unsyncedSettings: struct.optional(struct.nullable(struct.type({}))),
 });

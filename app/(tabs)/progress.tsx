@@ -8,14 +8,18 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenTitle } from "@/components/ui/screen-header";
 import { Skeleton } from "@/components/ui/skeleton";
 import { StaleDataNotice } from "@/components/ui/stale-data-notice";
+import { useAppSelector } from "@/hooks/redux";
 import { useRefetchOnScreenFocus } from "@/hooks/use-refetch-on-screen-focus";
 import { useTranslation } from "@/hooks/use-translation";
 import { useGetProgressQuery } from "@/store/api/progress";
+import { selectProgressView } from "@/store/progress-selectors";
 
 export default function ProgressScreen(): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
-  const { data: progress, error, isFetching, refetch } = useGetProgressQuery();
+  const storedProgress = useAppSelector(selectProgressView);
+  const { data, error, isFetching, refetch } = useGetProgressQuery();
+  const progress = data && !error ? data : storedProgress;
   useRefetchOnScreenFocus(refetch);
   return (
     <Screen isTab onRefresh={refetch}>

@@ -5,6 +5,7 @@ import { PlaybackControls } from "@/components/audio/playback-controls";
 import { useAppSelector } from "@/hooks/redux";
 import { useAudioUri } from "@/hooks/use-audio-uri";
 import { useRecordingPlayback } from "@/hooks/use-recording-playback";
+import { useServices } from "@/hooks/use-services";
 import type { ReadableLesson } from "@/lib/readable-lesson";
 
 type Props = {
@@ -20,7 +21,16 @@ function RecordingControls({
 }: Props & { source: string | number }): ReactNode {
   const rate = useAppSelector((state) => state.preferences.playbackRate);
   const playback = useRecordingPlayback(source, lesson.title, rate);
-  return <PlaybackControls playback={playback} {...controlProps} />;
+  const { apiUrl } = useServices();
+  const isOnline = useAppSelector((state) => state.device.isOnline);
+  // Without a network, a recording that was never downloaded need not wait for its timeout.
+  const isUnreachable =
+    !isOnline && playback.length === 0 && source === apiUrl + lesson.audio_url;
+  return isUnreachable ? (
+    controlProps.failureNotice
+  ) : (
+    <PlaybackControls playback={playback} {...controlProps} />
+  );
 }
 
 export function RecordingBar(props: Props): ReactNode {

@@ -10,6 +10,7 @@ import { useAppSelector } from "@/hooks/redux";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 import type { StreakState } from "@/lib/streak";
+import { selectOfflineLesson } from "@/store/library-selectors";
 
 type Props = {
   status: "generating" | "failed" | "offline";
@@ -27,7 +28,7 @@ export function PendingLessonCard({
 }: Props): ReactNode {
   const { translate } = useTranslation();
   const { colors } = useTheme();
-  const latestLesson = useAppSelector((state) => state.cache.lessons[0]);
+  const offlineLesson = useAppSelector(selectOfflineLesson);
   const isGenerating = status === "generating";
   return (
     <>
@@ -56,10 +57,10 @@ export function PendingLessonCard({
           <Button label={translate("common.cancel")} variant="link" onPress={onCancel} />
         )}
       </HeroCard>
-      {status === "offline" && latestLesson && !streak.is_today_done && (
+      {status === "offline" && offlineLesson && !streak.is_today_done && (
         <>
           <Text color="muted-foreground">{translate("home.offlineStreakHint")}</Text>
-          <LessonRow lesson={{ id: latestLesson.id, title: latestLesson.title }} />
+          <LessonRow lesson={{ id: offlineLesson.id, title: offlineLesson.title }} />
         </>
       )}
     </>

@@ -3,21 +3,22 @@ import { useState, type ReactNode } from "react";
 
 import { LanguageSheet } from "@/components/preferences/language-sheet";
 import { TextSizeSheet } from "@/components/preferences/text-size-sheet";
-import { ErrorNotice } from "@/components/ui/notice";
 import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { SectionTitle } from "@/components/ui/screen-header";
-import { useAppSelector } from "@/hooks/redux";
-import { useProfileEditor } from "@/hooks/use-profile-editor";
+import { useAppDispatch, useAppSelector } from "@/hooks/redux";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useTranslation } from "@/hooks/use-translation";
 import { LANGUAGE_NAMES } from "@/lib/languages";
+import { settingsChanged } from "@/store/slices/session";
 
 const MAX_LISTED_TOPIC_COUNT = 3;
 
 export function LearningSection(): ReactNode {
   const { translate, language } = useTranslation();
   const router = useRouter();
+  const dispatch = useAppDispatch();
   const textSize = useAppSelector((state) => state.preferences.textSize);
-  const { profile, saveProfile, error } = useProfileEditor();
+  const profile = useCurrentUser();
   const [openSheet, setOpenSheet] = useState<"language" | "textSize" | null>(null);
   const topicNames = profile.topic_keys.map((key) => translate(`topics.${key}`));
   return (
@@ -51,10 +52,9 @@ export function LearningSection(): ReactNode {
           label={translate("settings.autoplay")}
           detail={translate("settings.autoplayDetail")}
           isOn={profile.audio_autoplay}
-          onChange={(isOn) => saveProfile({ audio_autoplay: isOn })}
+          onChange={(isOn) => dispatch(settingsChanged({ audio_autoplay: isOn }))}
         />
       </RowGroup>
-      <ErrorNotice error={error} />
       {openSheet === "language" && <LanguageSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === "textSize" && <TextSizeSheet onClose={() => setOpenSheet(null)} />}
     </>

@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { ErrorNotice, Notice } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { SectionTitle } from "@/components/ui/screen-header";
-import { useProfileEditor } from "@/hooks/use-profile-editor";
+import { useAppDispatch } from "@/hooks/redux";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePushPermission } from "@/hooks/use-push-permission";
 import { useServices } from "@/hooks/use-services";
 import { useTimeLabel } from "@/hooks/use-time-label";
 import { useTranslation } from "@/hooks/use-translation";
+import { settingsChanged } from "@/store/slices/session";
 
 export function ReminderSection(): ReactNode {
   const { translate } = useTranslation();
   const { TimePicker } = useServices();
-  const { profile, saveProfile, error } = useProfileEditor();
+  const dispatch = useAppDispatch();
+  const profile = useCurrentUser();
   const { status, requestPermission, openSystemSettings } = usePushPermission();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timeLabel = useTimeLabel(profile.reminder_time);
@@ -22,8 +25,8 @@ export function ReminderSection(): ReactNode {
     isDenied || (status === "undetermined" && profile.reminder_enabled);
 
   async function switchReminder(isOn: boolean): Promise<void> {
-    const isSaved = await saveProfile({ reminder_enabled: isOn });
-    if (isSaved && isOn && status === "undetermined") {
+    dispatch(settingsChanged({ reminder_enabled: isOn }));
+    if (isOn && status === "undetermined") {
       await requestPermission();
     }
   }
@@ -48,7 +51,6 @@ export function ReminderSection(): ReactNode {
           />
         )}
       </RowGroup>
-      <ErrorNotice error={error} />
       {needsPermission && (
         <Notice
           kind="warning"
@@ -73,7 +75,7 @@ export function ReminderSection(): ReactNode {
           initialTime={profile.reminder_time}
           onConfirm={(time) => {
             setIsPickerOpen(false);
-            void saveProfile({ reminder_time: time });
+            dispatch(settingsChanged({ reminder_time: time }));
           }}
           onCancel={() => setIsPickerOpen(false)}
         />
