@@ -8,7 +8,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, bindparam, func, select, update
+from sqlalchemy import Date, Row, Uuid, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -28,20 +28,27 @@ PEER_IDS = (
     .scalar_subquery()
 )
 
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+WEEK = bindparam("week", type_=Date)
+POINTS = {
+    "weekly_points": select_weekly_points(MEMBER_ID, WEEK),
+    "reached_at": select_reach_time(MEMBER_ID, WEEK),
+}
+
 UPDATE_POINTS = (
     update(LeagueMember)
     .where(
-        LeagueMember.user_id == bindparam("member_id"),
-        LeagueMember.week_start == bindparam("week"),
+        LeagueMember.user_id == MEMBER_ID,
+        LeagueMember.week_start == WEEK,
         LeagueMember.final_rank.is_(None),
     )
-    .values(
-        weekly_points=select_weekly_points(bindparam("member_id"), bindparam("week")),
-        reached_at=select_reach_time(bindparam("member_id"), bindparam("week")),
-    )
+    .values(**POINTS)
     .returning(PEER_IDS)
-    .execution_options(synchronize_session=False)
 )
+INSERT_MEMBER = insert(LeagueMember).values(
+    user_id=MEMBER_ID, week_start=WEEK, group_id=bindparam("group"), **POINTS
+)
+SELECT_LATEST_STANDING = SELECT_STANDINGS.limit(1)
 
 SELECT_LAST_GROUP = (
     select(
@@ -62,7 +69,9 @@ SELECT_LAST_GROUP = (
 
 async def record_league_points(database: AsyncSession, user: User, week_start: date) -> None:
     """Copy the user's weekly points, which are not 0, to their group, joining one if needed."""
-    member_ids = await database.scalar(UPDATE_POINTS, {"member_id": user.id, "week": week_start})
+    # The connection skips the ORM, which would copy the statement on every call.
+    connection = await database.connection()
+    member_ids = await connection.scalar(UPDATE_POINTS, {"member_id": user.id, "week": week_start})
     if member_ids is None and user.league_enabled:
         member_ids = await join_group(database, user.id, week_start)
     await publish_event(database, member_ids or [], LeagueChangedEvent())
@@ -71,7 +80,7 @@ async def record_league_points(database: AsyncSession, user: User, week_start: d
 async def join_group(database: AsyncSession, user_id: UUID, week_start: date) -> list[UUID]:
     """Add the user to a group of their tier and return the ids of its members."""
     standings = await database.execute(
-        SELECT_STANDINGS.limit(1), {"user_id": user_id, "week_start": week_start}
+        SELECT_LATEST_STANDING, {"user_id": user_id, "week_start": week_start}
     )
     standing = read_standing(standings.first())
     if standing is not None and standing.week_start == week_start:
@@ -80,14 +89,9 @@ async def join_group(database: AsyncSession, user_id: UUID, week_start: date) ->
 
     tier = get_tier(standing, week_start)
     group_id, member_ids = await reserve_group(database, week_start, tier)
-    await database.execute(
-        insert(LeagueMember).values(
-            user_id=user_id,
-            week_start=week_start,
-            group_id=group_id,
-            weekly_points=select_weekly_points(user_id, week_start),
-            reached_at=select_reach_time(user_id, week_start),
-        )
+    connection = await database.connection()
+    await connection.execute(
+        INSERT_MEMBER, {"member_id": user_id, "week": week_start, "group": group_id}
     )
     return [*member_ids, user_id]
 
