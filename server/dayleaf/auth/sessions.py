@@ -32,6 +32,18 @@ SELECT_SESSION_USER = (
 SELECT_SESSION_CALLER = SELECT_SESSION_USER.with_only_columns(
     User.id, User.timezone, UserSession.last_used_at
 )
+UPDATE_LAST_ACTIVE = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(last_active_at=bindparam("current_time"))
+    .execution_options(synchronize_session=False)
+)
+UPDATE_LAST_USED = (
+    update(UserSession)
+    .where(UserSession.id == bindparam("session_id"))
+    .values(last_used_at=bindparam("current_time"))
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -79,9 +91,7 @@ async def create_session(
         email_proven_at=email_proven_at,
     )
     database.add(session)
-    await database.execute(
-        update(User).where(User.id == user_id).values(last_active_at=current_time)
-    )
+    await database.execute(UPDATE_LAST_ACTIVE, {"user_id": user_id, "current_time": current_time})
     return encode_session_token(settings, session.id)
 
 
@@ -125,11 +135,9 @@ async def record_session_use(
     session_id: UUID,
     current_time: datetime,
 ) -> None:
+    await database.execute(UPDATE_LAST_ACTIVE, {"user_id": user_id, "current_time": current_time})
     await database.execute(
-        update(User).where(User.id == user_id).values(last_active_at=current_time)
-    )
-    await database.execute(
-        update(UserSession).where(UserSession.id == session_id).values(last_used_at=current_time)
+        UPDATE_LAST_USED, {"session_id": session_id, "current_time": current_time}
     )
     # Releases the row locks before the route takes its own, in its own order.
     await database.commit()
