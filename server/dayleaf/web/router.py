@@ -1,4 +1,4 @@
-"""The legal pages and the landing page of a sign-in link."""
+"""The help page, the legal pages and the landing page of a sign-in link."""
 
 from urllib.parse import urlencode
 
@@ -23,6 +23,7 @@ DATA_CATEGORIES = (
     "purchases",
 )
 SECTIONS_BY_DOCUMENT = {
+    "help": ("sign_in", "points", "reminder", "new_phone", "cancellation", "mistake"),
     "privacy": ("sharing", "retention", "rights", "children"),
     "terms": ("account", "lessons", "conduct", "premium", "changes"),
 }
@@ -30,10 +31,10 @@ SECTIONS_BY_DOCUMENT = {
 router = APIRouter(include_in_schema=False)
 
 
-def render_legal_page(request: Request, settings: WebSettings, document: str) -> HTMLResponse:
+def render_document(request: Request, settings: WebSettings, document: str) -> HTMLResponse:
     return render_page(
         request,
-        "web/templates/legal.html",
+        "web/templates/document.html",
         document=document,
         sections=SECTIONS_BY_DOCUMENT[document],
         data_categories=DATA_CATEGORIES if document == "privacy" else (),
@@ -42,14 +43,19 @@ def render_legal_page(request: Request, settings: WebSettings, document: str) ->
     )
 
 
+@router.api_route("/help", methods=PAGE_METHODS)
+async def show_help(request: Request, context: Context) -> HTMLResponse:
+    return render_document(request, context.settings, "help")
+
+
 @router.api_route("/privacy", methods=PAGE_METHODS)
 async def show_privacy_policy(request: Request, context: Context) -> HTMLResponse:
-    return render_legal_page(request, context.settings, "privacy")
+    return render_document(request, context.settings, "privacy")
 
 
 @router.api_route("/terms", methods=PAGE_METHODS)
 async def show_terms(request: Request, context: Context) -> HTMLResponse:
-    return render_legal_page(request, context.settings, "terms")
+    return render_document(request, context.settings, "terms")
 
 
 @router.api_route(SIGN_IN_LINK_PATH, methods=PAGE_METHODS)

@@ -10,7 +10,7 @@ from tests.support.sign_in import get_link_token
 async def test_public_pages_render_in_every_language(client, language):
     expected_direction = "rtl" if language == "he" else "ltr"
 
-    for path in ["/privacy", "/terms", "/delete-account"]:
+    for path in ["/help", "/privacy", "/terms", "/delete-account"]:
         response = await client.get(path, params={"lang": language})
 
         assert f'<html lang="{language}" dir="{expected_direction}">' in response.text
@@ -37,6 +37,12 @@ async def test_privacy_policy_lists_every_data_category(client):
 
     for category in ["Contact info", "User content", "Identifiers", "Usage data", "Diagnostics"]:
         assert f"<dt>{category}</dt>" in page
+
+
+async def test_help_page_links_to_the_support_address(client, context):
+    page = (await client.get("/help")).text
+
+    assert f'href="mailto:{context.settings.support_email}"' in page
 
 
 async def test_link_page_opens_the_app_with_the_token(client, receive_code_mail):

@@ -13,6 +13,7 @@
     <main>{% block content %}{% endblock %}</main>
     <footer>
       <nav class="links">
+        <a href="/help?lang={{ language }}">{{ translate_layout("help.title") }}</a>
         <a href="/privacy?lang={{ language }}">{{ translate_layout("layout.privacy") }}</a>
         <a href="/terms?lang={{ language }}">{{ translate_layout("layout.terms") }}</a>
         <a href="/delete-account?lang={{ language }}">{{ translate_layout("layout.delete_account") }}</a>
