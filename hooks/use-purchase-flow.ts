@@ -1,10 +1,12 @@
 import { useState } from "react";
 
 import { useAppDispatch } from "@/hooks/redux";
+import { useMountEffect } from "@/hooks/use-mount-effect";
 import type { AppThunk } from "@/store";
 import {
   purchasePlan,
   restorePurchases,
+  syncPurchases,
   type PurchaseOutcome,
 } from "@/store/purchase-thunks";
 
@@ -21,6 +23,14 @@ export function usePurchaseFlow(): PurchaseFlow {
   const dispatch = useAppDispatch();
   const [runningOperation, setRunningOperation] = useState<Operation | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+
+  // An earlier purchase that is still in progress must not look like no purchase.
+  useMountEffect(async () => {
+    const syncOutcome = await dispatch(syncPurchases()).catch(() => null);
+    if (syncOutcome === "pending" || syncOutcome === "unconfirmed") {
+      setOutcome((currentOutcome) => currentOutcome ?? syncOutcome);
+    }
+  });
 
   async function runOperation(
     operation: Operation,

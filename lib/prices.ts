@@ -16,3 +16,15 @@ export function formatMonthlyEquivalent(plan: Plan, language: Language): string 
     currency: currencyCode,
   }).format(price / MONTHS_PER_YEAR);
 }
+
+/** Returns the whole percent that `plan` saves over a year of the monthly plan, or null. */
+export function calculateSavingPercent(plan: Plan, plans: Plan[]): number | null {
+  const monthlyPlan = plans.find(({ period }) => period === "month");
+  if (plan.period !== "year" || !monthlyPlan) {
+    return null;
+  }
+  const percent = Math.floor(
+    100 - (100 * plan.price) / (monthlyPlan.price * MONTHS_PER_YEAR),
+  );
+  return percent > 0 ? percent : null;
+}

@@ -95,12 +95,12 @@ export function restorePurchases(): AppThunk<Promise<PurchaseOutcome>> {
 }
 
 /** Completes interrupted purchases, and reports renewals that the server has missed. */
-export function syncPurchases(): AppThunk<Promise<void>> {
+export function syncPurchases(): AppThunk<Promise<DeliveryOutcome>> {
   return async (dispatch, getState, { billing }) => {
     // An unreachable store is asked again when the app next comes to the foreground.
     const purchases = await billing.currentEntitlement().catch(() => []);
     const isPremium = selectIsPremium(getState());
-    await dispatch(
+    return dispatch(
       deliverPurchases(
         purchases.filter(({ state }) => state !== "finished" || !isPremium),
       ),

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -9,7 +10,6 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useAppSelector } from "@/hooks/redux";
-import { useGoBack } from "@/hooks/use-go-back";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import type { QuestionDraft } from "@/hooks/use-question-draft";
 import { useTranslation } from "@/hooks/use-translation";
@@ -18,11 +18,11 @@ import type { ChatResponse } from "@/store/api/generated";
 const MAX_FIELD_HEIGHT = 132;
 const SHORT_SCREEN_MAX_FIELD_HEIGHT = 92;
 
-type Props = { chat: ChatResponse; draft: QuestionDraft };
+type Props = { lessonId: string; chat: ChatResponse; draft: QuestionDraft };
 
-export function ChatComposer({ chat, draft }: Props): ReactNode {
+export function ChatComposer({ lessonId, chat, draft }: Props): ReactNode {
   const { translate } = useTranslation();
-  const goBack = useGoBack();
+  const router = useRouter();
   const isOnline = useAppSelector((state) => state.device.isOnline);
   const maxFieldHeight = useIsShortScreen()
     ? SHORT_SCREEN_MAX_FIELD_HEIGHT
@@ -31,7 +31,10 @@ export function ChatComposer({ chat, draft }: Props): ReactNode {
   if (chat.remaining_question_count === 0) {
     return (
       <ScreenFooter className="border-t border-border">
-        <Button label={translate("chat.backToLesson")} onPress={goBack} />
+        <Button
+          label={translate("chat.backToLesson")}
+          onPress={() => router.dismissTo(`/lessons/${lessonId}`)}
+        />
       </ScreenFooter>
     );
   }

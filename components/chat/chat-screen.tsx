@@ -44,7 +44,7 @@ export function ChatScreen({ lesson }: { lesson: LessonResponse }): ReactNode {
   return (
     <Screen
       header={header}
-      footer={<ChatComposer chat={chat} draft={draft} />}
+      footer={<ChatComposer lessonId={lesson.id} chat={chat} draft={draft} />}
       isScrollable={false}
     >
       <MessageList lesson={lesson} chat={chat} draft={draft} />

@@ -66,7 +66,7 @@ export function MessageList({ lesson, chat, draft }: Props): ReactNode {
       <QuestionBubble key={id} text={text} />
     ) : (
       <ReplyBubble key={id} text={text} language={lesson.language}>
-        <View className="-mb-2 -me-3 -mt-3 self-end">
+        <View className="-mb-1 -me-2 -mt-3 self-end">
           <ReportButton target={{ target_type: "reply", target_id: id }} />
         </View>
       </ReplyBubble>

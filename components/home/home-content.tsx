@@ -6,6 +6,7 @@ import { DailyLesson } from "@/components/home/daily-lesson";
 import { SyncNotices } from "@/components/home/sync-notices";
 import { WeeklyStats } from "@/components/home/weekly-stats";
 import { PermissionOffer } from "@/components/notifications/permission-offer";
+import { PaymentProblemNotice } from "@/components/premium/payment-problem-notice";
 import { ReviewOffer } from "@/components/review/review-offer";
 import { WeekStrip } from "@/components/streak/week-strip";
 import { Card } from "@/components/ui/card";
@@ -14,6 +15,7 @@ import type { HomeView } from "@/store/home-selectors";
 export function HomeContent({ home }: { home: HomeView }): ReactNode {
   return (
     <>
+      <PaymentProblemNotice />
       <DailyLesson home={home} />
       <ExtraLessonList lessons={home.extraLessons} />
       {home.lesson?.is_completed && <ReviewOffer />}

@@ -21,7 +21,7 @@ export function AccountLesson({ lesson }: { lesson: LessonResponse }): ReactNode
       lesson={lesson}
       caption={translate("common.minutes", { count: lesson.reading_minutes })}
       quizLabel={translate(isQuizStarted ? "lesson.continueQuiz" : startKey)}
-      closingActions={<AskButton lessonId={lesson.id} />}
+      secondaryAction={<AskButton lessonId={lesson.id} />}
       headerActions={
         <ReportButton target={{ target_type: "lesson", target_id: lesson.id }} />
       }

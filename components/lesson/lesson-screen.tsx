@@ -13,6 +13,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { TopicChip } from "@/components/ui/topic-chip";
 import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { getDirection } from "@/lib/languages";
 import { splitParagraphs } from "@/lib/lesson-text";
@@ -29,8 +30,8 @@ type Props = {
   onOpenQuiz: () => void;
   /** Icon buttons that follow the text-size button. */
   headerActions?: ReactNode;
-  /** Shown after the lesson's text. */
-  closingActions?: ReactNode;
+  /** Shown beside the quiz button, or after the text when there is no room for both. */
+  secondaryAction?: ReactNode;
 };
 
 /** A lesson to read or hear. Give it a `key` per lesson, so text and audio always match. */
@@ -40,10 +41,11 @@ export function LessonScreen({
   quizLabel,
   onOpenQuiz,
   headerActions,
-  closingActions,
+  secondaryAction,
 }: Props): ReactNode {
   const { translate } = useTranslation();
   const { language } = lesson;
+  const isSingleColumn = useIsSingleColumn();
   const coverHeight = useIsShortScreen() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
 
   return (
@@ -61,7 +63,10 @@ export function LessonScreen({
       footer={
         <ScreenFooter className="border-t border-border">
           <AudioBar lesson={lesson} />
-          <Button label={quizLabel} onPress={onOpenQuiz} />
+          <View className="flex-row gap-3">
+            {!isSingleColumn && secondaryAction}
+            <Button label={quizLabel} className="flex-1" onPress={onOpenQuiz} />
+          </View>
         </ScreenFooter>
       }
     >
@@ -89,7 +94,7 @@ export function LessonScreen({
           <LessonText key={index} text={paragraph} language={language} variant="lesson" />
         ))}
       </ContentDirection>
-      {closingActions}
+      {isSingleColumn && secondaryAction}
     </Screen>
   );
 }

@@ -16,17 +16,16 @@ export function Paywall({ status }: { status: PremiumStatusResponse }): ReactNod
   const { translate } = useTranslation();
   const { billing } = useServices();
   const flow = usePurchaseFlow();
+  const isPurchasable = status.purchasable_stores.includes(billing.store);
   return (
     <>
       <PremiumBenefits status={status} />
       <FreeBenefits />
-      {status.purchasable_stores.includes(billing.store) ? (
+      {!isPurchasable && <Notice message={translate("premium.unavailable")} />}
+      {isPurchasable && flow.outcome !== "pending" ? (
         <PlanPicker flow={flow} />
       ) : (
-        <>
-          <Notice message={translate("premium.unavailable")} />
-          <OutcomeNotice outcome={flow.outcome} />
-        </>
+        <OutcomeNotice outcome={flow.outcome} />
       )}
       <View className="-mx-4 flex-row flex-wrap justify-center">
         <Button

@@ -8,6 +8,7 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PurchaseFlow } from "@/hooks/use-purchase-flow";
 import { useTranslation } from "@/hooks/use-translation";
+import { calculateSavingPercent } from "@/lib/prices";
 import { premiumApi } from "@/store/api/premium";
 
 export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactNode {
@@ -39,6 +40,7 @@ export function PlanPicker({ flow }: { flow: PurchaseFlow }): ReactNode {
           <PlanOption
             key={plan.id}
             plan={plan}
+            savingPercent={calculateSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
             onSelect={() => flow.runningOperation ?? setSelectedPlanId(plan.id)}
           />

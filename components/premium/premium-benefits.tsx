@@ -7,9 +7,14 @@ import { Text } from "@/components/ui/text";
 import { useTranslation } from "@/hooks/use-translation";
 import type { PremiumStatusResponse } from "@/store/api/generated";
 
-type BenefitProps = { icon: IconName; title: string; detail: string };
+type BenefitProps = {
+  icon: IconName;
+  title: string;
+  detail: string;
+  hint: string | null;
+};
 
-function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
+function Benefit({ icon, title, detail, hint }: BenefitProps): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-3.5">
       <IconTile icon={icon} />
@@ -18,12 +23,17 @@ function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
         <Text variant="caption" color="muted-foreground">
           {detail}
         </Text>
+        {hint !== null && (
+          <Text variant="caption" weight="medium" color="primary">
+            {hint}
+          </Text>
+        )}
       </View>
     </View>
   );
 }
 
-/** Everything that Premium includes, with the limits that the server enforces. */
+/** Everything that Premium includes, with its limits and, for a subscriber, where to find it. */
 export function PremiumBenefits({
   status,
 }: {
@@ -38,6 +48,7 @@ export function PremiumBenefits({
         detail={translate("premium.benefits.lessonsDetail", {
           limit: status.max_extra_lessons_per_day,
         })}
+        hint={status.subscription && translate("premium.benefits.lessonsHint")}
       />
       <Benefit
         icon="chatbubbles"
@@ -45,6 +56,7 @@ export function PremiumBenefits({
         detail={translate("premium.benefits.chatDetail", {
           limit: status.max_questions_per_lesson,
         })}
+        hint={status.subscription && translate("premium.benefits.chatHint")}
       />
     </View>
   );

@@ -50,15 +50,18 @@ export function PremiumSheet({ onClose }: Props): ReactNode {
   } = premiumApi.useGetPremiumStatusQuery(undefined, { refetchOnMountOrArgChange: true });
   const isPremiumOnHome = useAppSelector(selectIsPremium);
   const isPremium = status ? status.subscription !== null : isPremiumOnHome;
-  const hasProblem = status
-    ? status.subscription?.renewal_status === "payment_failed"
-    : !!error;
+  const hasPaymentFailed = status?.subscription?.renewal_status === "payment_failed";
+  const isUnavailable = !status && !!error;
   return (
     <SheetSurface
       // A purchase reopens the sheet, so that its confirmation is not scrolled out of view.
       key={String(isPremium)}
       title={translate("premium.title")}
-      leading={<Companion mood={hasProblem ? "idle" : "cheer"} size={72} />}
+      leading={
+        !isUnavailable && (
+          <Companion mood={hasPaymentFailed ? "idle" : "cheer"} size={72} />
+        )
+      }
       onClose={onClose}
     >
       {status ? (

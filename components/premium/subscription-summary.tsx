@@ -8,6 +8,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslation } from "@/hooks/use-translation";
 import { getLocalDate } from "@/lib/device-time";
 import { formatLocalDate } from "@/lib/format";
+import { BILLING_PERIODS, PRODUCT_IDS } from "@/services/billing/billing";
 import type { SubscriptionResponse } from "@/store/api/generated";
 
 export function SubscriptionSummary({
@@ -16,9 +17,14 @@ export function SubscriptionSummary({
   subscription: SubscriptionResponse;
 }): ReactNode {
   const { language, translate } = useTranslation();
-  const title = translate("premium.subscription.title");
-  useAnnouncement(title);
   const hasPaymentFailed = subscription.renewal_status === "payment_failed";
+  const title = translate(
+    hasPaymentFailed ? "premium.paymentProblem.title" : "premium.subscription.title",
+  );
+  useAnnouncement(title);
+  const period = BILLING_PERIODS.find(
+    (candidate) => PRODUCT_IDS[candidate] === subscription.product_id,
+  );
   const expiryDate =
     subscription.expires_at && getLocalDate(parseISO(subscription.expires_at));
   return (
@@ -34,6 +40,11 @@ export function SubscriptionSummary({
       <Text variant="heading" isCentered>
         {title}
       </Text>
+      {period && (
+        <Text weight="medium" color="muted-foreground" isCentered className="-mt-1">
+          {translate(`premium.subscription.plans.${period}`)}
+        </Text>
+      )}
       {expiryDate ? (
         <Text isCentered>
           {translate(`premium.subscription.${subscription.renewal_status}`, {

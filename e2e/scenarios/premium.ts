@@ -1,4 +1,5 @@
 import { setFakeStoreMode } from "../support/fake-store";
+import { finishQuiz } from "../support/quiz";
 import type { Scenarios } from "../support/scenarios";
 
 const FAILURES = [
@@ -70,6 +71,29 @@ export const scenarios: Scenarios = {
     await openSheetWithStatus({ api, app }, { subscription });
     await app.getText("premium.subscription.otherStore").waitFor();
     await capture("premium-payment-failed");
+  },
+
+  async "payment failed on Home"({ api, app, capture }) {
+    const account = await api.createAccount({ isPremium: true });
+    const status = await api.sendRequest("GET /v1/premium", account);
+    const subscription = { ...status.subscription, renewal_status: "payment_failed" };
+    await app.stubResponse("/v1/premium", { ...status, subscription });
+    await app.launch(account);
+    await app.getText("premium.paymentProblem.message").waitFor();
+    await capture("home-payment-failed");
+  },
+
+  async "lesson and results"({ api, app, capture }) {
+    const account = await api.createAccount({ isPremium: true });
+    const { id, questions } = await api.getDailyLesson(account);
+    await app.launch(account, `/lessons/${id}`);
+    await app.getButton("chat.title").scrollIntoViewIfNeeded();
+    await capture("lesson-premium");
+
+    await app.getButton("lesson.takeQuiz").click();
+    await finishQuiz(app, questions);
+    await app.getText("quiz.results.perfect").waitFor();
+    await capture("results-premium");
   },
 
   async "no status"({ api, app, capture }) {

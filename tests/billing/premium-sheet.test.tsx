@@ -22,7 +22,7 @@ test("the paywall states the limits, the store's prices and the renewal terms", 
 
   expect(screen.getByText("Up to 20 extra lessons a day")).toBeOnTheScreen();
   expect(
-    screen.getByRole("radio", { name: "Yearly, $39.99, $3.33 a month" }),
+    screen.getByRole("radio", { name: "Yearly, $39.99 a year, $3.33 a month, Save 44%" }),
   ).toBeChecked();
   expect(
     screen.getByText(/^Renews at \$39.99 a year until you cancel/),
@@ -62,6 +62,37 @@ test.each([
     expect(phone.api.getRequests("POST /v1/purchases")).toEqual([]);
   },
 );
+
+test("a reopened sheet shows a pending purchase instead of the plans", async () => {
+  const phone = await createPhoneWithStore();
+  phone.services.billing.setMode("pending");
+  await phone.services.billing.purchase(PRODUCT_IDS.year, "user-1");
+
+  await openSheet(phone);
+
+  expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Get Premium" })).toBeNull();
+});
+
+test("a reopened sheet says that an unconfirmed purchase is safe", async () => {
+  const phone = await createPhoneWithStore();
+  phone.api.setRoute("POST /v1/purchases", buildErrorResponse(503, "store_unavailable"));
+  await phone.services.billing.purchase(PRODUCT_IDS.year, "user-1");
+
+  await openSheet(phone);
+
+  expect(screen.getByText(/Your purchase is safe/)).toBeOnTheScreen();
+});
+
+test("Home leads from a failed payment to its deadline", async () => {
+  const subscription = { ...SUBSCRIPTION, renewal_status: "payment_failed" };
+  await renderApp(await createPhoneWithStore({ subscription }));
+  await advanceTime();
+
+  await pressControl("See what to do");
+
+  expect(screen.getByText(/payment method by April 9, 2027/)).toBeOnTheScreen();
+});
 
 test("Try again loads the plans once the store is reachable", async () => {
   const phone = await createPhoneWithStore();
@@ -127,6 +158,12 @@ test("buying is disabled where the server cannot verify this phone's store", asy
 
   expect(screen.getByText(/Premium isn’t available right now/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Get Premium" })).toBeNull();
+});
+
+test("a subscriber sees which plan they have", async () => {
+  await openSheet(await createPhoneWithStore({ subscription: SUBSCRIPTION }));
+
+  expect(screen.getByText("Monthly plan")).toBeOnTheScreen();
 });
 
 test("a subscriber can open the store's subscription page", async () => {
