@@ -3,7 +3,7 @@ import { useServices } from "@/hooks/use-services";
 import { useTranslation } from "@/hooks/use-translation";
 
 type WebPageOpener = {
-  openWebPage: (page: "privacy" | "terms") => void;
+  openWebPage: (page: "help" | "privacy" | "terms") => void;
   failureMessage: string | null;
 };
 

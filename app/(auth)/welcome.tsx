@@ -10,23 +10,27 @@ import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { WelcomeHero } from "@/components/welcome/welcome-hero";
 import { useAppSelector } from "@/hooks/redux";
 import { useTranslation } from "@/hooks/use-translation";
+import { selectInvitationCode } from "@/store/slices/invitation";
 
 export default function WelcomeScreen(): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
   const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
   const wasAccountDeleted = useAppSelector((state) => state.account.wasDeleted);
+  const isInvited = useAppSelector(selectInvitationCode) !== null;
+  const isSignInPrimary = hasSessionExpired || isInvited;
   return (
     <Screen
       footer={
         <ScreenFooter>
           <Button
             label={translate("welcome.tryLesson")}
+            variant={isSignInPrimary ? "secondary" : "primary"}
             onPress={() => router.navigate("/sample")}
           />
           <Button
             label={translate("welcome.signUpOrSignIn")}
-            variant="secondary"
+            variant={isSignInPrimary ? "primary" : "secondary"}
             onPress={() => router.navigate("/sign-up")}
           />
         </ScreenFooter>
@@ -37,6 +41,9 @@ export default function WelcomeScreen(): ReactNode {
         <TextSizeButton />
       </View>
       {hasSessionExpired && <Notice message={translate("welcome.sessionExpired")} />}
+      {isInvited && !hasSessionExpired && (
+        <Notice icon="people" message={translate("welcome.invited")} />
+      )}
       {wasAccountDeleted && (
         <Notice kind="success" message={translate("settings.deletion.done")} />
       )}

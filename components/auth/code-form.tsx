@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { AuthErrorNotice } from "@/components/auth/auth-error-notice";
 import { AuthHeading } from "@/components/auth/auth-heading";
@@ -31,6 +32,7 @@ type Props = {
   /** False if the previous screen has already requested the mail. */
   shouldRequestOnMount: boolean;
   onVerified?: () => void;
+  onChangeEmail?: () => void;
 };
 
 export function CodeForm({
@@ -38,6 +40,7 @@ export function CodeForm({
   purpose,
   shouldRequestOnMount,
   onVerified,
+  onChangeEmail,
 }: Props): ReactNode {
   const { translate } = useTranslation();
   const dispatch = useAppDispatch();
@@ -79,10 +82,23 @@ export function CodeForm({
     <>
       <AuthHeading
         title={translate("auth.codeTitle")}
-        message={translate("auth.codeMessage", { email: formatEmail(email) })}
+        message={translate("auth.codeMessage")}
       />
+      <View className="-mt-2 rounded-option bg-primary-tint px-4">
+        <Text weight="medium" isCentered className={onChangeEmail ? "pt-3.5" : "py-3.5"}>
+          {formatEmail(email)}
+        </Text>
+        {onChangeEmail && (
+          <Button
+            label={translate("auth.changeEmail")}
+            variant="link"
+            onPress={onChangeEmail}
+          />
+        )}
+      </View>
       <TextField
         label={translate("auth.code")}
+        hint={translate("auth.codeHint")}
         value={code}
         errorMessage={fieldMessages.code}
         placeholder={CODE_PLACEHOLDER}

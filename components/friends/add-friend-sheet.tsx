@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionTitle } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
+import { SpeechBubble } from "@/components/ui/speech-bubble";
 import { TextField } from "@/components/ui/text-field";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslation } from "@/hooks/use-translation";
@@ -28,6 +28,7 @@ export function AddFriendSheet({ invitationCode, onClose }: Props): ReactNode {
   const [codeText, setCodeText] = useState(invitationCode ?? "");
   const [sendRequest, { data: request, error, isLoading, reset }] =
     useSendFriendRequestMutation();
+  const isInvited = invitationCode !== null;
   const canSubmit = codeText.trim() !== "";
 
   function submitCode(): void {
@@ -49,12 +50,17 @@ export function AddFriendSheet({ invitationCode, onClose }: Props): ReactNode {
         <RequestConfirmation request={request} onClose={onClose} />
       ) : (
         <>
-          {invitationCode !== null && (
-            <Text color="muted-foreground">{translate("friends.add.invited")}</Text>
+          {isInvited && (
+            <SpeechBubble
+              speaker={<Companion mood="wave" size={84} />}
+              message={translate("friends.add.invited")}
+            />
           )}
           <TextField
-            label={translate("friends.add.label")}
-            hint={translate("friends.add.hint")}
+            label={translate(
+              isInvited ? "friends.add.invitedLabel" : "friends.add.label",
+            )}
+            hint={isInvited ? undefined : translate("friends.add.hint")}
             errorMessage={error ? translateError(error) : null}
             value={codeText}
             maxLength={MAX_INPUT_LENGTH}
@@ -73,7 +79,7 @@ export function AddFriendSheet({ invitationCode, onClose }: Props): ReactNode {
             isDisabled={!canSubmit}
             onPress={submitCode}
           />
-          {invitationCode === null && (
+          {!isInvited && (
             <>
               <SectionTitle title={translate("friends.add.inviteTitle")} />
               <FriendCodeCard />

@@ -17,6 +17,7 @@ import { SectionTitle } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { useTranslation } from "@/hooks/use-translation";
+import { useListBlocksQuery } from "@/store/api/friends";
 import type { FriendsResponse, UserSummary } from "@/store/api/generated";
 
 type Props = {
@@ -31,6 +32,7 @@ export function FriendList({ data, heading, onRefresh }: Props): ReactNode {
   const { friends, incoming_requests: incoming, outgoing_requests: outgoing } = data;
   const { translate } = useTranslation();
   const [selectedUser, setSelectedUser] = useState<UserSummary | null>(null);
+  const blockedUserCount = useListBlocksQuery().data?.users.length ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
 
   const header = (
@@ -76,11 +78,13 @@ export function FriendList({ data, heading, onRefresh }: Props): ReactNode {
         />
       ))}
       <FriendCodeCard />
-      <Button
-        label={translate("friends.block.listTitle")}
-        variant="link"
-        onPress={() => router.navigate("/blocked-people")}
-      />
+      {blockedUserCount > 0 && (
+        <Button
+          label={translate("friends.block.listTitle")}
+          variant="link"
+          onPress={() => router.navigate("/blocked-people")}
+        />
+      )}
     </View>
   );
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Companion } from "@/components/companion/companion";
@@ -13,6 +13,7 @@ import { ErrorNotice } from "@/components/ui/notice";
 import { ScreenTitle } from "@/components/ui/screen-header";
 import { SpeechBubble } from "@/components/ui/speech-bubble";
 import { Text } from "@/components/ui/text";
+import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useFormErrors } from "@/hooks/use-form-errors";
 import { useProfileEditor } from "@/hooks/use-profile-editor";
@@ -21,6 +22,7 @@ import { useTimeLabel } from "@/hooks/use-time-label";
 import { useTranslation } from "@/hooks/use-translation";
 import type { TimeOfDay } from "@/lib/time-of-day";
 import type { TopicKey } from "@/store/api/generated";
+import { displayNameTyped } from "@/store/slices/account";
 
 type Props = { topicKeys: TopicKey[]; reminderTime: TimeOfDay };
 
@@ -29,7 +31,9 @@ export function ProfileForm({ topicKeys, reminderTime }: Props): ReactNode {
   const { translate } = useTranslation();
   const { profile, saveProfile, error } = useProfileEditor();
   const { status, requestPermission } = usePushPermission();
-  const [displayName, setDisplayName] = useState(profile.display_name);
+  const dispatch = useAppDispatch();
+  const displayName =
+    useAppSelector((state) => state.account.displayNameDraft) ?? profile.display_name;
   const timeLabel = useTimeLabel(reminderTime);
   const { fieldMessages, formError } = useFormErrors(error, {
     name: DISPLAY_NAME_ERROR_CODES,
@@ -59,7 +63,7 @@ export function ProfileForm({ topicKeys, reminderTime }: Props): ReactNode {
       <DisplayNameField
         value={displayName}
         errorMessage={fieldMessages.name}
-        onChangeText={setDisplayName}
+        onChangeText={(text) => dispatch(displayNameTyped(text))}
       />
       {status !== "denied" && (
         <Card className="gap-2.5">

@@ -14,6 +14,11 @@ export function AboutSection(): ReactNode {
       <SectionTitle title={translate("settings.about")} />
       <RowGroup>
         <Row
+          icon="help-circle"
+          label={translate("settings.help")}
+          onPress={() => openWebPage("help")}
+        />
+        <Row
           icon="shield-checkmark"
           label={translate("auth.privacy")}
           onPress={() => openWebPage("privacy")}

@@ -39,7 +39,7 @@ export const scenarios: Scenarios = {
       .getButton("friends.cheer.sendLabel", { name: "MapLover" })
       .scrollIntoViewIfNeeded();
     await capture("friends-list-middle");
-    await app.getButton("friends.block.listTitle").scrollIntoViewIfNeeded();
+    await app.getButton("friends.code.share").scrollIntoViewIfNeeded();
     await capture("friends-list-end");
 
     await app.setOnline(false);

@@ -2,9 +2,9 @@ import { getLinkPath, waitForMail } from "../support/accounts";
 import type { Scenarios } from "../support/scenarios";
 
 export const scenarios: Scenarios = {
-  async "legal pages"({ api, app, capture }) {
+  async "help and legal pages"({ api, app, capture }) {
     const { user } = await api.createAccount();
-    for (const pageName of ["privacy", "terms"]) {
+    for (const pageName of ["help", "privacy", "terms"]) {
       await app.page.goto(`${api.url}/${pageName}?lang=${user.language}`);
       await capture(`page-${pageName}`);
     }

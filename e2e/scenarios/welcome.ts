@@ -24,6 +24,12 @@ export const scenarios: Scenarios = {
     await capture("welcome-session-expired");
   },
 
+  async invitation({ app, capture }) {
+    await app.launch(null, "/invite/K7QM4XTP");
+    await app.getText("welcome.invited").waitFor();
+    await capture("welcome-invited");
+  },
+
   async "unknown link"({ app, capture }) {
     await app.launch(null, "/unknown");
     await app.getText("common.notFoundTitle").waitFor();

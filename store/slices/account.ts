@@ -11,6 +11,8 @@ type AccountState = {
   codePurpose: CodePurpose;
   passwordPromptReason: "requested" | "credentials_removed" | null;
   wasDeleted: boolean;
+  /** The name typed during onboarding, kept while the user goes back to the topics. */
+  displayNameDraft: string | null;
 };
 
 /** Persisted, because the system can end the app while the user reads the mail. */
@@ -25,6 +27,7 @@ const initialState: AccountState = {
   codePurpose: "sign_in",
   passwordPromptReason: null,
   wasDeleted: false,
+  displayNameDraft: null,
 };
 
 export const accountSlice = createSlice({
@@ -45,6 +48,9 @@ export const accountSlice = createSlice({
     passwordPromptClosed(state) {
       state.passwordPromptReason = null;
     },
+    displayNameTyped(state, { payload }: PayloadAction<string>) {
+      state.displayNameDraft = payload;
+    },
     accountDeleted(state) {
       state.wasDeleted = true;
     },
@@ -52,6 +58,7 @@ export const accountSlice = createSlice({
   extraReducers(builder) {
     builder
       .addCase(sessionEnded, (state) => {
+        state.displayNameDraft = null;
         state.passwordPromptReason = null;
       })
       .addCase(sessionStarted, (state) => {
@@ -60,5 +67,10 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountDeleted, codeRequested, emailProven, passwordPromptClosed } =
-  accountSlice.actions;
+export const {
+  accountDeleted,
+  codeRequested,
+  displayNameTyped,
+  emailProven,
+  passwordPromptClosed,
+} = accountSlice.actions;
