@@ -1,9 +1,6 @@
-import type { StreakState } from "@/lib/streak";
+import { countDaysToNextLeaf, type StreakState } from "@/lib/streak";
 
 export type DayPeriod = "morning" | "afternoon" | "evening";
-
-/** The streaks at which the companion gains a leaf. */
-const LEAF_STREAKS = [7, 30, 100];
 
 export function getDayPeriod(hour: number): DayPeriod {
   if (hour >= 5 && hour < 12) {
@@ -23,7 +20,7 @@ export function getGreetingKind(streak: StreakState, period: DayPeriod): Greetin
   if (streak.current === 0) {
     return "returning";
   }
-  if (!streak.is_today_done && LEAF_STREAKS.includes(streak.current + 1)) {
+  if (!streak.is_today_done && countDaysToNextLeaf(streak.current) === 1) {
     return "nextLeaf";
   }
   if (period === "evening") {

@@ -1,5 +1,8 @@
 import { addLocalDays, type LocalDate } from "@/lib/dates";
 
+/** The streaks at which the companion gains a leaf. */
+const LEAF_STREAKS = [7, 30, 100];
+
 export type StreakState = {
   current: number;
   best: number;
@@ -44,4 +47,10 @@ export function projectStreak(
         );
   const projected = calculateStreak([...runDates, ...completedDates], today);
   return { ...projected, best: Math.max(streak.best, projected.best) };
+}
+
+/** Returns null once the companion has every leaf. */
+export function countDaysToNextLeaf(dayCount: number): number | null {
+  const leafStreak = LEAF_STREAKS.find((streak) => streak > dayCount);
+  return leafStreak === undefined ? null : leafStreak - dayCount;
 }

@@ -20,7 +20,7 @@ export default function HomeScreen(): ReactNode {
     <Screen isTab onRefresh={refetch}>
       <ScreenTitle
         title={translate(`home.periods.${dayPeriod}`)}
-        action={home && <StreakBadge dayCount={home.streak.current} />}
+        action={home && <StreakBadge home={home} />}
       />
       {home && <HomeContent home={home} />}
       {!home && error && (

@@ -6,13 +6,22 @@ import { CARD_CLASS_NAME } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { TOPICS } from "@/constants/topics";
+import { useTopicColors } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
-import type { LessonSummary } from "@/store/api/generated";
+import type { LessonSummary, TopicKey } from "@/store/api/generated";
+
+const ICON_SIZE = 28;
+
+function TopicIcon({ topicKey }: { topicKey: TopicKey }): ReactNode {
+  const { text } = useTopicColors(topicKey);
+  return <Icon name={TOPICS[topicKey].icon} size={ICON_SIZE} customColor={text} />;
+}
 
 type Props = {
   lesson: Pick<LessonSummary, "id" | "title"> &
-    Partial<Pick<LessonSummary, "correct_count" | "question_count">>;
+    Partial<Pick<LessonSummary, "topic_key" | "correct_count" | "question_count">>;
 };
 
 /** Opens a lesson, and shows its score once it has one. */
@@ -32,11 +41,15 @@ export function LessonRow({ lesson }: Props): ReactNode {
       onPress={() => router.navigate(`/lessons/${lesson.id}`)}
       className={`${CARD_CLASS_NAME} flex-row items-center gap-3 px-4 py-3`}
     >
-      <Icon
-        name={correct === null ? "book" : "checkmark-circle"}
-        size={28}
-        color="primary"
-      />
+      {correct === null && lesson.topic_key ? (
+        <TopicIcon topicKey={lesson.topic_key} />
+      ) : (
+        <Icon
+          name={correct === null ? "book" : "checkmark-circle"}
+          size={ICON_SIZE}
+          color="primary"
+        />
+      )}
       <View className="flex-1">
         <Text weight="medium">{isolateText(lesson.title)}</Text>
         <Text variant="caption" color="muted-foreground">

@@ -5,9 +5,11 @@ import { Companion } from "@/components/companion/companion";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorNotice, Notice } from "@/components/ui/notice";
+import { useAppSelector } from "@/hooks/redux";
 import { useTranslation } from "@/hooks/use-translation";
 import { useUpdateMeMutation } from "@/store/api/daily-loop";
 import type { LeagueResponse } from "@/store/api/generated";
+import { selectHomeView } from "@/store/home-selectors";
 
 const COMPANION_SIZE = 140;
 const FULL_GROUP_SIZE = 30;
@@ -35,6 +37,8 @@ function RejoinPrompt(): ReactNode {
 export function GroupPrompt({ league }: { league: LeagueResponse }): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
+  // West of UTC a league week starts on Sunday, often after that day's lesson.
+  const isLessonCompleted = useAppSelector(selectHomeView)?.lesson?.is_completed;
   if (!league.is_enabled) {
     return <RejoinPrompt />;
   }
@@ -45,10 +49,12 @@ export function GroupPrompt({ league }: { league: LeagueResponse }): ReactNode {
         title={translate("league.unplacedTitle")}
         message={translate("league.unplacedMessage")}
       >
-        <Button
-          label={translate("progress.goToLesson")}
-          onPress={() => router.navigate("/")}
-        />
+        {!isLessonCompleted && (
+          <Button
+            label={translate("progress.goToLesson")}
+            onPress={() => router.navigate("/")}
+          />
+        )}
       </EmptyState>
     );
   }

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePushPermission } from "@/hooks/use-push-permission";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { permissionOffered } from "@/store/slices/notifications";
 
@@ -13,6 +16,7 @@ import { permissionOffered } from "@/store/slices/notifications";
 export function PermissionOffer(): ReactNode {
   const { translate } = useTranslation();
   const dispatch = useAppDispatch();
+  const isSingleColumn = useIsSingleColumn();
   const user = useCurrentUser();
   const { status, requestPermission } = usePushPermission();
   const wasOffered = useAppSelector((state) => state.notifications.wasPermissionOffered);
@@ -20,8 +24,11 @@ export function PermissionOffer(): ReactNode {
     return null;
   }
   return (
-    <Card className="gap-2">
-      <Text>{translate("reminders.prompt.message")}</Text>
+    <Card className="gap-2 pb-2">
+      <View className="flex-row items-center gap-3 pb-1">
+        {!isSingleColumn && <IconTile icon="notifications" />}
+        <Text className="flex-1">{translate("reminders.prompt.message")}</Text>
+      </View>
       <Button
         label={translate("reminders.prompt.allow")}
         variant="tinted"

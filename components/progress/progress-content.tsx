@@ -29,14 +29,16 @@ export function ProgressContent({ progress }: { progress: ProgressResponse }): R
           label={translate("progress.lessonsDone")}
         />
       </StatTileRow>
-      <StatTileRow>
-        <StatTile
-          icon="bulb"
-          iconColor="primary"
-          value={formatNumber(progress.retained_fact_count, language)}
-          label={translate("review.retainedFacts")}
-        />
-      </StatTileRow>
+      {progress.retained_fact_count > 0 && (
+        <StatTileRow>
+          <StatTile
+            icon="bulb"
+            iconColor="primary"
+            value={formatNumber(progress.retained_fact_count, language)}
+            label={translate("review.retainedFacts")}
+          />
+        </StatTileRow>
+      )}
       <WeeklyChart weeks={progress.weeks} />
       <CuriosityMap topics={progress.topics} />
     </>

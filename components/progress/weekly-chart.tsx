@@ -10,8 +10,7 @@ import { formatLocalDate, formatNumber } from "@/lib/format";
 import type { WeekProgress } from "@/store/api/generated";
 
 const MAX_BAR_HEIGHT = 88;
-const EMPTY_BAR_HEIGHT = 4;
-const BAR_CORNER_RADIUS = 8;
+const BAR_SHAPE = { x: "13%", width: "74%", rx: 6 };
 /** A lesson a day fills a bar, so that a first lesson does not. */
 const MIN_FULL_BAR_COUNT = 7;
 
@@ -20,27 +19,27 @@ type BarProps = { count: number; fullBarCount: number; isCurrent: boolean };
 function WeekBar({ count, fullBarCount, isCurrent }: BarProps): ReactNode {
   const { colors } = useTheme();
   const { language } = useTranslation();
-  const height =
-    EMPTY_BAR_HEIGHT + ((MAX_BAR_HEIGHT - EMPTY_BAR_HEIGHT) * count) / fullBarCount;
-  const pastColor = count > 0 ? colors["primary-soft"] : colors.border;
+  const height = (MAX_BAR_HEIGHT * count) / fullBarCount;
   return (
     <View className="flex-1 gap-1">
-      <Text
-        variant="caption"
-        weight="medium"
-        color={isCurrent ? "primary" : "muted-foreground"}
-        maxScale={fullBarCount < 100 ? 1.4 : 1}
-        isCentered
-      >
-        {formatNumber(count, language)}
-      </Text>
-      <Svg width="100%" height={height}>
+      {(count > 0 || isCurrent) && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color={isCurrent ? "primary" : "muted-foreground"}
+          maxScale={fullBarCount < 100 ? 1.4 : 1}
+          isCentered
+        >
+          {formatNumber(count, language)}
+        </Text>
+      )}
+      <Svg width="100%" height={MAX_BAR_HEIGHT}>
+        <Rect {...BAR_SHAPE} height={MAX_BAR_HEIGHT} fill={colors["card-muted"]} />
         <Rect
-          x="13%"
-          width="74%"
+          {...BAR_SHAPE}
+          y={MAX_BAR_HEIGHT - height}
           height={height}
-          rx={Math.min(BAR_CORNER_RADIUS, height / 2)}
-          fill={isCurrent ? colors.primary : pastColor}
+          fill={isCurrent ? colors.primary : colors["primary-soft"]}
         />
       </Svg>
     </View>
@@ -72,7 +71,7 @@ export function WeeklyChart({ weeks }: { weeks: WeekProgress[] }): ReactNode {
         {translate("progress.chartTitle")}
       </Text>
       <View accessible role="img" accessibilityLabel={description} className="gap-1.5">
-        <View className="min-h-28 flex-row items-end">
+        <View className="flex-row items-end">
           {weeks.map((week, index) => (
             <WeekBar
               key={week.week_start}

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Companion } from "@/components/companion/companion";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
 type Props = {
-  /** An icon's name, or a picture such as the companion. */
+  /** A picture, or the name of an icon to show in the companion's speech bubble. */
   illustration: IconName | Exclude<ReactNode, string>;
   title: string;
   message: string;
@@ -17,8 +18,11 @@ export function EmptyState({ illustration, title, message, children }: Props): R
   return (
     <View className="grow items-center justify-center gap-2 py-2">
       {typeof illustration === "string" ? (
-        <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-card-muted">
-          <Icon name={illustration as IconName} size={36} color="muted-foreground" />
+        <View>
+          <Companion mood="idle" size={136} />
+          <View className="absolute -end-5 top-1 h-14 w-14 items-center justify-center rounded-full rounded-es-md bg-card-muted">
+            <Icon name={illustration as IconName} size={28} color="muted-foreground" />
+          </View>
         </View>
       ) : (
         illustration

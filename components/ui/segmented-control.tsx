@@ -26,11 +26,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => onChange(value)}
-            className={`flex-1 items-center justify-center rounded-sheet border px-1 py-1 ${isSelected ? "border-border bg-background" : "border-muted"}`}
+            className={`flex-1 items-center justify-center rounded-sheet border px-1 py-1 ${isSelected ? "border-primary bg-primary-tint" : "border-muted"}`}
           >
             <Text
               weight="medium"
-              color={isSelected ? "foreground" : "muted-foreground"}
+              color={isSelected ? "primary" : "muted-foreground"}
               maxScale={1.45}
               isCentered
             >

@@ -21,3 +21,8 @@ textarea {
   field-sizing: content;
   align-content: center;
 }
+
+/* Lottie's canvas keeps its default 300 × 150 bitmap if it mounts on a hidden screen. */
+canvas {
+  object-fit: cover;
+}

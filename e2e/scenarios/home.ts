@@ -14,6 +14,10 @@ export const scenarios: Scenarios = {
     await app.launch(await api.signInAs("free"));
     await app.getButton("home.startLesson").waitFor();
     await capture("home-ready");
+
+    await app.getButton("common.streak", { count: 6 }).click();
+    await app.getText("streak.rule").waitFor();
+    await capture("home-streak");
   },
 
   async completed({ api, app, capture }) {

@@ -1,9 +1,10 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { AskButton } from "@/components/chat/ask-button";
 import { Celebration } from "@/components/results/celebration";
 import { PointsCard } from "@/components/results/points-card";
-import { StreakCard } from "@/components/results/streak-card";
+import { StreakCard } from "@/components/streak/streak-card";
 import { BackToHomeButton } from "@/components/ui/back-to-home-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
@@ -46,6 +47,7 @@ export default function ResultsRoute(): ReactNode {
           completedDates={home.completedDates}
         />
       )}
+      <AskButton lessonId={id} />
       {isWaitingForNetwork && (
         <Notice kind="offline" message={translate("quiz.results.savedOffline")} />
       )}
