@@ -1,9 +1,9 @@
 import type { ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardSafeArea } from "@/components/ui/keyboard-safe-area";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
-import { useTheme } from "@/hooks/use-theme";
 
 type Props = {
   /** Stays above the scrolling content. */
@@ -31,16 +31,12 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: colors.background }}
-    >
+    <KeyboardSafeArea>
       <View
-        className="flex-1"
+        className="flex-1 bg-background"
         style={{
           paddingTop: insets.top,
           paddingBottom: isTab || footer ? 0 : insets.bottom,
@@ -63,7 +59,7 @@ export function Screen({
         )}
         {footer}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeArea>
   );
 }
 
