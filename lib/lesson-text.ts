@@ -20,12 +20,12 @@ export function splitSentences(body: string): string[] {
 }
 
 /**
- * Android takes a paragraph's direction from its first letter. Prefixes `paragraph` with
- * an invisible mark where that letter would give the opposite of `direction`.
+ * Android takes a paragraph's direction from its first letter. Prefixes each line of `text`
+ * with an invisible mark where that letter would give the opposite of `direction`.
  */
-export function enforceDirection(paragraph: string, direction: Direction): string {
-  const detectedDirection = STARTS_WITH_HEBREW_LETTER.test(paragraph) ? "rtl" : "ltr";
-  return detectedDirection === direction
-    ? paragraph
-    : DIRECTION_MARKS[direction] + paragraph;
+export function enforceDirection(text: string, direction: Direction): string {
+  return text.replace(/.+/g, (line) => {
+    const detectedDirection = STARTS_WITH_HEBREW_LETTER.test(line) ? "rtl" : "ltr";
+    return detectedDirection === direction ? line : DIRECTION_MARKS[direction] + line;
+  });
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Companion } from "@/components/companion/companion";
+import { LessonText } from "@/components/lesson/lesson-text";
 import { ContentDirection } from "@/components/ui/content-direction";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -37,9 +38,12 @@ export function ReplyBubble({ text, language, children }: ReplyProps): ReactNode
   return (
     <View className="max-w-[92%] gap-3 self-start rounded-card rounded-es-md bg-muted px-4 py-3">
       <ContentDirection direction={getDirection(language)}>
-        <Text selectable accessibilityLabel={translate("chat.pipAnswered", { text })}>
-          {text}
-        </Text>
+        <LessonText
+          text={text}
+          language={language}
+          selectable
+          accessibilityLabel={translate("chat.pipAnswered", { text })}
+        />
       </ContentDirection>
       {children}
     </View>

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { LessonText } from "@/components/lesson/lesson-text";
 import { TopicCover } from "@/components/topic-cover/topic-cover";
 import { Button } from "@/components/ui/button";
 import { ContentDirection } from "@/components/ui/content-direction";
@@ -32,9 +33,12 @@ export function LessonCard({ lesson }: { lesson: LessonSummary }): ReactNode {
           </Text>
         </View>
         <ContentDirection direction={getDirection(lesson.language)}>
-          <Text variant="heading" role="heading">
-            {lesson.title}
-          </Text>
+          <LessonText
+            text={lesson.title}
+            language={lesson.language}
+            variant="heading"
+            role="heading"
+          />
         </ContentDirection>
         {lesson.is_off_topic && (
           <Text variant="caption" color="muted-foreground">

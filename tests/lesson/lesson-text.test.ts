@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ["DNA הוא מולקולה", "rtl", "\u200FDNA הוא מולקולה"],
+  ["שלום\n\nDNA הוא מולקולה", "rtl", "שלום\n\n\u200FDNA הוא מולקולה"],
   ["243 ימים", "rtl", "243 ימים"],
   ["שלום means peace", "ltr", "\u200Eשלום means peace"],
   ["Plain text", "ltr", "Plain text"],
