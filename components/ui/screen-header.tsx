@@ -6,10 +6,10 @@ import { Text } from "@/components/ui/text";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useTranslation } from "@/hooks/use-translation";
 
-type HeaderProps = { title?: string; onBack?: () => void; actions?: ReactNode };
+type HeaderProps = { title?: string; actions?: ReactNode };
 
 /** The bar of a pushed screen: a back button, a short title and trailing actions. */
-export function ScreenHeader({ title, onBack, actions }: HeaderProps): ReactNode {
+export function ScreenHeader({ title, actions }: HeaderProps): ReactNode {
   const { translate } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -17,7 +17,7 @@ export function ScreenHeader({ title, onBack, actions }: HeaderProps): ReactNode
       <IconButton
         icon="chevron-back"
         accessibilityLabel={translate("common.back")}
-        onPress={onBack ?? goBack}
+        onPress={goBack}
       />
       <View className="flex-1">
         {title && (

@@ -5,6 +5,7 @@ import { buildHome, buildLesson } from "../support/fixtures";
 import { buildErrorResponse } from "../support/mock-api";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone } from "../support/test-phone";
+import { pressButton } from "../support/user-actions";
 
 const LESSON = buildLesson();
 const ASK_PATH = `/lessons/${LESSON.id}/ask`;
@@ -46,11 +47,6 @@ async function createPremiumPhone(chat = buildChat()) {
   phone.api.setRoute(GET_CHAT, chat);
   phone.api.setRoute(POST_QUESTION, ({ body }) => storeExchange(phone, body));
   return phone;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 async function openChat(phone) {

@@ -14,13 +14,9 @@ import {
 import { buildErrorResponse } from "../support/mock-api";
 import { advanceTime, renderApp } from "../support/render-app";
 import { TestPhone } from "../support/test-phone";
+import { pressButton } from "../support/user-actions";
 
 const CHEER_ROUTE = "POST /v1/friends/ben/cheers";
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 test("a cheer is disabled before the server answers", async () => {
   const phone = await createPhoneWithFriends();

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildHome, buildLesson } from "../support/fixtures";
 import { buildErrorResponse } from "../support/mock-api";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone } from "../support/test-phone";
+import { pressButton } from "../support/user-actions";
 
 const POST_EXTRA = "POST /v1/lessons/extra";
 
@@ -43,11 +44,6 @@ async function createPremiumPhone({ status = "ready", lessons = [] } = {}) {
     return lesson;
   });
   return phone;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 test("a chosen topic is sent with the request", async () => {

@@ -5,6 +5,7 @@ import { buildHome, buildUser } from "../support/fixtures";
 import { buildLeague, buildMembers, buildProgress } from "../support/league-fixtures";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone } from "../support/test-phone";
+import { pressControl } from "../support/user-actions";
 
 const USER_ID = buildUser().id;
 const RESULT = { week_start: "2027-03-01", rank: 3, rank_zone: "promotion", new_tier: 2 };
@@ -20,11 +21,6 @@ async function openScreen(path, routes) {
 
 function openLeague(fields = {}, routes = {}) {
   return openScreen("/league", { "GET /v1/league": buildLeague(fields), ...routes });
-}
-
-async function press(label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }
 
 async function navigateTo(path) {
@@ -87,14 +83,14 @@ describe("League", () => {
     await openLeague({ last_result: RESULT });
     expect(screen.getByText("You moved up!")).toBeOnTheScreen();
 
-    await press("Continue");
+    await pressControl("Continue");
 
     expect(screen.queryByText("You moved up!")).toBeNull();
   });
 
   test("a result closed offline stays closed after a visit to another tab", async () => {
     await openLeague({ last_result: RESULT });
-    await press("Continue");
+    await pressControl("Continue");
 
     await navigateTo("/progress");
     await navigateTo("/league");
@@ -104,7 +100,7 @@ describe("League", () => {
 
   test("an open sheet does not cover the screen that a notification opens", async () => {
     const phone = await openLeague({ members: buildMembers(USER_ID, { size: 8 }) });
-    await press(/^Rank 1,/);
+    await pressControl(/^Rank 1,/);
     expect(screen.getByLabelText("Close")).toBeOnTheScreen();
 
     act(() => phone.services.push.emitNotification({ type: "cheer", wasOpened: true }));
@@ -161,9 +157,9 @@ describe("Progress", () => {
       nativeEvent: { layout: { width: 315 } },
     });
 
-    await press("History, 26 lessons");
+    await pressControl("History, 26 lessons");
     expect(screen.getAllByText(/Subtopic/)).toHaveLength(25);
-    await press("Show more");
+    await pressControl("Show more");
 
     expect(screen.getAllByText(/Subtopic/)).toHaveLength(26);
   });

@@ -10,6 +10,7 @@ import { API_URL } from "../support/mock-api";
 import { mockAudio, setAudioModeAsync } from "../support/mock-audio";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone, TestPhone } from "../support/test-phone";
+import { pressControl } from "../support/user-actions";
 
 jest.mock("expo-speech", () => ({
   speak: jest.fn((_text, { onStart }) => onStart()),
@@ -24,11 +25,6 @@ async function openLesson(overrides = {}, user = buildUser()) {
   await renderApp(phone, "/lessons/lesson-1");
   await advanceTime();
   return phone;
-}
-
-async function pressButton(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }
 
 const getPlayer = () => mockAudio.players[0];
@@ -61,7 +57,7 @@ describe("recording", () => {
   test("narration continues with the silent switch on or the screen locked", async () => {
     await openLesson();
 
-    await pressButton("Play");
+    await pressControl("Play");
 
     expect(setAudioModeAsync).toHaveBeenCalledWith({
       playsInSilentMode: true,
@@ -82,7 +78,7 @@ describe("recording", () => {
   test("a speed change while paused stays paused", async () => {
     await openLesson();
 
-    await pressButton("Speed: 1×");
+    await pressControl("Speed: 1×");
 
     expect(getPlayer()).toMatchObject({ rate: 1.25, status: { playing: false } });
   });
@@ -91,19 +87,19 @@ describe("recording", () => {
     await openLesson();
     setPosition(5);
 
-    await pressButton("Back 15 seconds");
+    await pressControl("Back 15 seconds");
 
     expect(getTimeline()).toHaveAccessibilityValue({ text: "0:00 of 2:00" });
   });
 
   test("going forward 15 s at 1:52 stops at 2:00, and Play starts over", async () => {
     await openLesson();
-    await pressButton("Play");
+    await pressControl("Play");
     setPosition(112);
 
-    await pressButton("Forward 15 seconds");
+    await pressControl("Forward 15 seconds");
     expect(getTimeline()).toHaveAccessibilityValue({ text: "2:00 of 2:00" });
-    await pressButton("Play");
+    await pressControl("Play");
 
     expect(getPlayer().status).toMatchObject({ currentTime: 0, playing: true });
   });
@@ -136,9 +132,9 @@ describe("recording", () => {
 
   test("opening the quiz stops the narration", async () => {
     await openLesson();
-    await pressButton("Play");
+    await pressControl("Play");
 
-    await pressButton("Take quiz");
+    await pressControl("Take quiz");
 
     expect(getPlayer()).toMatchObject({
       lockScreenTitle: null,
@@ -184,7 +180,7 @@ describe("recording", () => {
     expect(screen.getByText("Audio unavailable")).toBeVisible();
 
     mockAudio.canLoad = true;
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(screen.getByLabelText("Pause")).toBeVisible();
   });
@@ -194,7 +190,7 @@ describe("device voice", () => {
   test("a lesson without a server voice skips by sentences", async () => {
     await openLesson({ audio_status: "device_voice", audio_url: null });
 
-    await pressButton("Next sentence");
+    await pressControl("Next sentence");
 
     expect(getTimeline()).toHaveAccessibilityValue({ text: "Sentence 2 of 3" });
   });
@@ -203,14 +199,14 @@ describe("device voice", () => {
     await openLesson({ audio_status: "failed", audio_url: null });
     expect(screen.getByText("Audio unavailable")).toBeVisible();
 
-    await pressButton("Use my phone’s voice");
+    await pressControl("Use my phone’s voice");
 
     expect(Speech.speak).toHaveBeenCalledWith("The first paragraph.", expect.anything());
   });
 
   test("a late recording does not interrupt the chosen voice", async () => {
     const phone = await openLesson(PENDING_AUDIO);
-    await pressButton("Use my phone’s voice");
+    await pressControl("Use my phone’s voice");
 
     phone.api.setRoute("GET /v1/lessons/lesson-1", buildLesson());
     await advanceTime(3_100);
@@ -221,10 +217,10 @@ describe("device voice", () => {
 
   test("leaving the lesson stops the voice", async () => {
     await openLesson({ audio_status: "device_voice", audio_url: null });
-    await pressButton("Play");
+    await pressControl("Play");
     jest.mocked(Speech.stop).mockClear();
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(Speech.stop).toHaveBeenCalled();
   });

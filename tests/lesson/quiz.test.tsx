@@ -7,6 +7,7 @@ import { SAMPLE_LESSONS } from "@/constants/sample-lessons";
 import { buildHome, buildLesson, buildStreak } from "../support/fixtures";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone, TestPhone } from "../support/test-phone";
+import { pressControl } from "../support/user-actions";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
@@ -21,24 +22,19 @@ async function openQuiz(options = {}) {
   return { phone, ...(await renderApp(phone, QUIZ_PATH)) };
 }
 
-async function pressButton(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
-}
-
 /** Chooses one option per letter, and stops at the last feedback. A is always correct. */
 async function answerQuestions(letters) {
   for (const [index, letter] of [...letters].entries()) {
     if (index > 0) {
-      await pressButton("Next question");
+      await pressControl("Next question");
     }
-    await pressButton(`Option ${index + 1}${letter}`);
+    await pressControl(`Option ${index + 1}${letter}`);
   }
 }
 
 async function finishQuiz(letters) {
   await answerQuestions(letters);
-  await pressButton("See results");
+  await pressControl("See results");
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -73,7 +69,7 @@ describe("questions", () => {
   test("of two simultaneous taps only the first counts", async () => {
     const { store } = await openQuiz();
     await answerQuestions("AAA");
-    await pressButton("Next question");
+    await pressControl("Next question");
 
     act(() => {
       fireEvent.press(screen.getByLabelText("Option 4B"));
@@ -93,9 +89,9 @@ describe("questions", () => {
     unmount();
 
     await renderApp(phone, "/lessons/lesson-1");
-    await pressButton("Continue quiz");
-    await pressButton("Option 4A");
-    await pressButton("See results");
+    await pressControl("Continue quiz");
+    await pressControl("Option 4A");
+    await pressControl("See results");
 
     expect(screen.getByText("3 of 4 correct")).toBeVisible();
   });
@@ -104,7 +100,7 @@ describe("questions", () => {
     const { store } = await openQuiz();
     await answerQuestions("AAAA");
 
-    await pressButton("Leave quiz");
+    await pressControl("Leave quiz");
 
     expect(store.getState().attempts.queue).toMatchObject([{ points: 40 }]);
   });
@@ -112,18 +108,18 @@ describe("questions", () => {
   test("a failed save is shown, and loses no answer", async () => {
     const { phone } = await openQuiz();
     await answerQuestions("AAA");
-    await pressButton("Next question");
+    await pressControl("Next question");
     // redux-persist logs each failed write.
     const logError = jest.spyOn(console, "error").mockImplementation();
     const setItem = jest
       .spyOn(phone.services.storage, "setItem")
       .mockRejectedValue(new Error("ENOSPC"));
-    await pressButton("Option 4A");
+    await pressControl("Option 4A");
     expect(screen.getByText(/couldn’t save your quiz/)).toBeVisible();
 
     setItem.mockRestore();
     logError.mockRestore();
-    await pressButton("See results");
+    await pressControl("See results");
 
     expect(screen.getByLabelText("Points earned: 40")).toBeVisible();
   });
@@ -182,9 +178,9 @@ describe("results", () => {
 
 describe("sample", () => {
   async function answerFirstQuestion(phone) {
-    await pressButton("Take quiz");
+    await pressControl("Take quiz");
     const storedValues = new Map(phone.storedValues);
-    await pressButton(SAMPLE_LESSONS.en.questions[0].options[0]);
+    await pressControl(SAMPLE_LESSONS.en.questions[0].options[0]);
     return storedValues;
   }
 
@@ -202,8 +198,8 @@ describe("sample", () => {
     await renderApp(phone, "/sample");
     await answerFirstQuestion(phone);
 
-    await pressButton("Leave quiz");
-    await pressButton("Continue quiz");
+    await pressControl("Leave quiz");
+    await pressControl("Continue quiz");
 
     expect(screen.getByText("Question 2 of 4")).toBeVisible();
   });

@@ -7,14 +7,10 @@ import { buildHome, buildLesson, buildUser } from "../support/fixtures";
 import { buildErrorResponse, MockResponse } from "../support/mock-api";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone } from "../support/test-phone";
+import { pressButton } from "../support/user-actions";
 
 const ANSWER_ROUTE = "POST /v1/review/answers";
 const RETRY_INTERVAL_MS = 30_000;
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 /** Launches the app online, closes it, and launches it again offline at `path`. */
 async function relaunchOffline(phone, path) {

@@ -7,6 +7,11 @@ export async function pressControl(label: string | RegExp) {
   await advanceTime();
 }
 
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
