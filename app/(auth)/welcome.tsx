@@ -9,12 +9,14 @@ import { Notice } from "@/components/ui/notice";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { WelcomeHero } from "@/components/welcome/welcome-hero";
 import { useAppSelector } from "@/hooks/redux";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { selectInvitationCode } from "@/store/slices/invitation";
 
 export default function WelcomeScreen(): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
+  const isSingleColumn = useIsSingleColumn();
   const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
   const wasAccountDeleted = useAppSelector((state) => state.account.wasDeleted);
   const isInvited = useAppSelector(selectInvitationCode) !== null;
@@ -36,9 +38,9 @@ export default function WelcomeScreen(): ReactNode {
         </ScreenFooter>
       }
     >
-      <View className="flex-row justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-2">
         <LanguageButton />
-        <TextSizeButton />
+        <TextSizeButton isLabelled={!isSingleColumn} />
       </View>
       {hasSessionExpired && <Notice message={translate("welcome.sessionExpired")} />}
       {isInvited && !hasSessionExpired && (

@@ -5,19 +5,26 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTranslation } from "@/hooks/use-translation";
 
-export function TextSizeButton(): ReactNode {
+/** `isLabelled` spells the button's purpose out beside its glyph. */
+export function TextSizeButton({
+  isLabelled = false,
+}: {
+  isLabelled?: boolean;
+}): ReactNode {
   const { translate } = useTranslation();
+  const label = translate("preferences.textSize");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Touchable
-        accessibilityLabel={translate("preferences.textSize")}
+        accessibilityLabel={label}
         onPress={() => setIsSheetOpen(true)}
-        className="h-12 w-12 items-center justify-center rounded-full bg-card-muted"
+        className={`flex-row items-center justify-center gap-2 rounded-full ${isLabelled ? "border border-border px-4" : "bg-card-muted"}`}
       >
         <Text weight="medium" maxScale={1.2}>
           {translate("preferences.textSizeGlyph")}
         </Text>
+        {isLabelled && <Text weight="medium">{label}</Text>}
       </Touchable>
       {isSheetOpen && <TextSizeSheet onClose={() => setIsSheetOpen(false)} />}
     </>
