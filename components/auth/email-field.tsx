@@ -16,6 +16,7 @@ export function EmailField(
       textContentType="username"
       autoCapitalize="none"
       autoCorrect={false}
+      maxScale={1.25}
       style={{ writingDirection: "ltr" }}
       {...props}
     />

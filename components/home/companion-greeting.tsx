@@ -21,6 +21,7 @@ export function CompanionGreeting({ streak, topicKey }: Props): ReactNode {
   return (
     <SpeechBubble
       speaker={<Companion mood="wave" size={size} streak={streak.current} />}
+      isSpeakerKept
       message={`${opening} ${translate(`home.topicTeasers.${topicKey}`)}`}
     />
   );

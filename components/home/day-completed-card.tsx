@@ -21,6 +21,7 @@ export function DayCompletedCard({ variant, streak, children }: Props): ReactNod
     return (
       <HeroCard
         illustration={<Companion mood="idle" size={136} streak={streak} />}
+        isIllustrationKept
         title={translate("home.premiumDoneTitle")}
         message={translate("home.premiumDoneMessage")}
       >
@@ -32,6 +33,7 @@ export function DayCompletedCard({ variant, streak, children }: Props): ReactNod
   return (
     <HeroCard
       illustration={<Companion mood="sleep" size={136} streak={streak} />}
+      isIllustrationKept
       title={translate("home.comeBackTitle")}
       message={translate(isFree ? "home.comeBackMessage" : "home.cappedMessage")}
     >

@@ -9,6 +9,7 @@ import { ContentDirection } from "@/components/ui/content-direction";
 import { Text } from "@/components/ui/text";
 import { TopicChip } from "@/components/ui/topic-chip";
 import { useAppSelector } from "@/hooks/redux";
+import { useHasRoomForPictures } from "@/hooks/use-is-short-screen";
 import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { getDirection } from "@/lib/languages";
@@ -17,7 +18,8 @@ import type { LessonSummary } from "@/store/api/generated";
 export function LessonCard({ lesson }: { lesson: LessonSummary }): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
-  const coverHeight = useIsSingleColumn() ? 88 : 118;
+  const fullCoverHeight = useIsSingleColumn() ? 88 : 118;
+  const coverHeight = useHasRoomForPictures() ? fullCoverHeight : 56;
   const isQuizStarted = useAppSelector(
     (state) => lesson.id in state.quiz.progressByLessonId,
   );

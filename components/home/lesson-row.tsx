@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { TOPICS } from "@/constants/topics";
+import { useIsNarrowLine } from "@/hooks/use-text-scale";
 import { useTopicColors } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 import { isolateText } from "@/lib/bidi";
@@ -28,6 +29,7 @@ type Props = {
 export function LessonRow({ lesson }: Props): ReactNode {
   const { translate } = useTranslation();
   const router = useRouter();
+  const hasRoomForIcon = !useIsNarrowLine();
   const { correct_count: correct = null, question_count: total = 0 } = lesson;
   const detail =
     correct === null
@@ -41,15 +43,16 @@ export function LessonRow({ lesson }: Props): ReactNode {
       onPress={() => router.navigate(`/lessons/${lesson.id}`)}
       className={`${CARD_CLASS_NAME} flex-row items-center gap-3 px-4 py-3`}
     >
-      {correct === null && lesson.topic_key ? (
-        <TopicIcon topicKey={lesson.topic_key} />
-      ) : (
-        <Icon
-          name={correct === null ? "book" : "checkmark-circle"}
-          size={ICON_SIZE}
-          color="primary"
-        />
-      )}
+      {hasRoomForIcon &&
+        (correct === null && lesson.topic_key ? (
+          <TopicIcon topicKey={lesson.topic_key} />
+        ) : (
+          <Icon
+            name={correct === null ? "book" : "checkmark-circle"}
+            size={ICON_SIZE}
+            color="primary"
+          />
+        ))}
       <View className="flex-1">
         <Text weight="medium">{isolateText(lesson.title)}</Text>
         <Text variant="caption" color="muted-foreground">

@@ -12,7 +12,7 @@ import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { TopicChip } from "@/components/ui/topic-chip";
-import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { useHasRoomForPictures, useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 import { getDirection } from "@/lib/languages";
@@ -47,6 +47,7 @@ export function LessonScreen({
   const { language } = lesson;
   const isSingleColumn = useIsSingleColumn();
   const coverHeight = useIsShortScreen() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
+  const hasRoomForCover = useHasRoomForPictures();
 
   return (
     <Screen
@@ -70,9 +71,11 @@ export function LessonScreen({
         </ScreenFooter>
       }
     >
-      <View className="-mt-2 overflow-hidden rounded-card">
-        <TopicCover topicKey={lesson.topic_key} height={coverHeight} />
-      </View>
+      {hasRoomForCover && (
+        <View className="-mt-2 overflow-hidden rounded-card">
+          <TopicCover topicKey={lesson.topic_key} height={coverHeight} />
+        </View>
+      )}
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
         <TopicChip topicKey={lesson.topic_key} />
         <Text variant="caption" color="muted-foreground">

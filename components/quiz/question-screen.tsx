@@ -1,10 +1,11 @@
 import { useRef, type ReactNode } from "react";
-import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { LessonText } from "@/components/lesson/lesson-text";
 import { AnswerFeedback } from "@/components/quiz/answer-feedback";
 import { AnswerOption, type OptionMark } from "@/components/quiz/answer-option";
+import { QuestionHint } from "@/components/quiz/question-hint";
 import { QuizHeader } from "@/components/quiz/quiz-header";
 import { Button } from "@/components/ui/button";
 import { ContentDirection } from "@/components/ui/content-direction";
@@ -12,6 +13,7 @@ import { Notice } from "@/components/ui/notice";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useScrollOverflow } from "@/hooks/use-scroll-overflow";
 import { useTranslation } from "@/hooks/use-translation";
 import { getDirection } from "@/lib/languages";
 import type { Question } from "@/lib/quiz";
@@ -54,6 +56,7 @@ export function QuestionScreen({
   const { translate } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
+  const { hasContentBelow, getNextPageOffset, scrollViewProps } = useScrollOverflow();
   const isAnswered = answer !== undefined;
   const isCorrect = answer === question.correct_index;
   const isLastQuestion = questionIndex === questionCount - 1;
@@ -80,11 +83,8 @@ export function QuestionScreen({
     }
   }
 
-  function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      y: nativeEvent.layout.y,
-      animated: !isMotionReduced,
-    });
+  function scrollToOffset(y: number): void {
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   // The hint keeps the button's area free of options, so a double tap answers nothing.
@@ -98,11 +98,10 @@ export function QuestionScreen({
     </ScreenFooter>
   ) : (
     <ScreenFooter>
-      <View className="min-h-14 justify-center">
-        <Text color="muted-foreground" maxScale={1.2} isCentered>
-          {translate("quiz.hint")}
-        </Text>
-      </View>
+      <QuestionHint
+        hasOptionsBelow={hasContentBelow}
+        onShowMore={() => scrollToOffset(getNextPageOffset())}
+      />
     </ScreenFooter>
   );
 
@@ -118,6 +117,7 @@ export function QuestionScreen({
       }
       footer={footer}
       scrollViewRef={scrollViewRef}
+      scrollViewProps={scrollViewProps}
     >
       <Text color="muted-foreground">{progressText}</Text>
       {context}
@@ -144,7 +144,7 @@ export function QuestionScreen({
       {/* Joins the footer visually but scrolls, so long text never pushes the button away. */}
       {isAnswered && (
         <View
-          onLayout={scrollToFeedback}
+          onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y)}
           className={`-mx-5 -mb-5 rounded-t-sheet px-5 pt-4 ${tintClassName}`}
         >
           <AnswerFeedback

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { ColorName } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useMessageReveal } from "@/hooks/use-scroll-reveal";
 import { useIsNarrowLine, useTextScale } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -34,17 +35,24 @@ type Props = {
   children?: ReactNode;
 };
 
-/** An inline banner. Successes and errors are announced, as they answer an action. */
+/** An inline banner. Successes and errors are announced and scrolled into view, as they answer an action. */
 export function Notice({ kind = "info", message, icon, children }: Props): ReactNode {
   const appearance = APPEARANCES[kind];
   const iconSize = ICON_SIZE * useTextScale();
-  const isStacked = useIsNarrowLine();
-  useAnnouncement(kind === "success" || kind === "error" ? message : null);
+  const hasRoomForIcon = !useIsNarrowLine();
+  const outcome = kind === "success" || kind === "error" ? message : null;
+  const revealProps = useMessageReveal(outcome);
+  useAnnouncement(outcome);
   return (
-    <View className={`gap-3 rounded-option p-3.5 ${appearance.className}`}>
-      <View className={`items-start ${isStacked ? "gap-1" : "flex-row gap-2.5"}`}>
-        <Icon name={icon ?? appearance.icon} size={iconSize} color={appearance.color} />
-        <Text className={isStacked ? "" : "flex-1"}>{message}</Text>
+    <View
+      {...revealProps}
+      className={`gap-3 rounded-option p-3.5 ${appearance.className}`}
+    >
+      <View className="flex-row items-start gap-2.5">
+        {hasRoomForIcon && (
+          <Icon name={icon ?? appearance.icon} size={iconSize} color={appearance.color} />
+        )}
+        <Text className="flex-1">{message}</Text>
       </View>
       {children}
     </View>

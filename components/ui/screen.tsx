@@ -1,9 +1,10 @@
-import type { ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import { useRef, type ReactNode, type RefObject } from "react";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { KeyboardSafeArea } from "@/components/ui/keyboard-safe-area";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
+import { RevealContext, useScrollReveal } from "@/hooks/use-scroll-reveal";
 
 type Props = {
   /** Stays above the scrolling content. */
@@ -15,7 +16,8 @@ type Props = {
   /** Turns off the ScrollView and its gutters, for `children` that are a FlatList. */
   isScrollable?: boolean;
   onRefresh?: () => PromiseLike<unknown>;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
+  scrollViewProps?: ScrollViewProps;
   contentClassName?: string;
   children: ReactNode;
 };
@@ -26,12 +28,17 @@ export function Screen({
   isTab = false,
   isScrollable = true,
   onRefresh,
-  scrollViewRef,
+  scrollViewRef: providedScrollViewRef,
+  scrollViewProps,
   contentClassName = "",
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const ownScrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = providedScrollViewRef ?? ownScrollViewRef;
+  const contentRef = useRef<View>(null);
+  const revealView = useScrollReveal(scrollViewRef, contentRef);
 
   return (
     <KeyboardSafeArea>
@@ -49,9 +56,14 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={refreshControl}
+            persistentScrollbar
+            {...scrollViewProps}
           >
-            <View className={`grow gap-3.5 px-5 pb-5 pt-3 ${contentClassName}`}>
-              {children}
+            <View
+              ref={contentRef}
+              className={`grow gap-3.5 px-5 pb-5 pt-3 ${contentClassName}`}
+            >
+              <RevealContext value={revealView}>{children}</RevealContext>
             </View>
           </ScrollView>
         ) : (

@@ -4,14 +4,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, View, type ScrollView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useModalQueue } from "@/hooks/use-modal-queue";
+import { RevealContext, useScrollReveal } from "@/hooks/use-scroll-reveal";
 import { useTranslation } from "@/hooks/use-translation";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/lib/double-tap";
 
@@ -65,6 +66,9 @@ export function SheetSurface({
 }: SurfaceProps): ReactNode {
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const revealView = useScrollReveal(scrollViewRef, contentRef);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <GestureHandlerRootView style={{ flex: 1 }}>
@@ -81,8 +85,13 @@ export function SheetSurface({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+          >
             <View
+              ref={contentRef}
               className="gap-3.5 px-5 pt-2"
               style={{ paddingBottom: Math.max(insets.bottom, 20) }}
               onAccessibilityEscape={onClose}
@@ -101,7 +110,7 @@ export function SheetSurface({
                   />
                 </View>
               </View>
-              {children}
+              <RevealContext value={revealView}>{children}</RevealContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

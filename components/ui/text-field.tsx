@@ -4,8 +4,9 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { useDirection } from "@/components/ui/content-direction";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
+import { FONT_FAMILIES, MAX_TEXT_SCALE, TEXT_VARIANTS } from "@/constants/typography";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useMessageReveal } from "@/hooks/use-scroll-reveal";
 import { useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -17,6 +18,8 @@ type Props = TextInputProps & {
   errorMessage?: string | null;
   /** A control inside the field's end, such as show/hide password. */
   trailing?: ReactNode;
+  /** Caps the scale of the typed text, for a value that must be seen whole. */
+  maxScale?: number;
   ref?: Ref<TextInput>;
 };
 
@@ -26,6 +29,7 @@ export function TextField({
   hint,
   errorMessage,
   trailing,
+  maxScale = MAX_TEXT_SCALE,
   style,
   onFocus,
   onBlur,
@@ -33,13 +37,14 @@ export function TextField({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const direction = useDirection();
-  const fontSize = TEXT_VARIANTS.body.fontSize * useTextScale();
+  const fontSize = TEXT_VARIANTS.body.fontSize * Math.min(useTextScale(), maxScale);
   const [isFocused, setIsFocused] = useState(false);
   const focusBorderClassName = isFocused ? "border-primary" : "border-outline";
+  const revealProps = useMessageReveal(errorMessage);
   useAnnouncement(errorMessage);
 
   return (
-    <View className="gap-1.5">
+    <View {...revealProps} className="gap-1.5">
       {!isLabelHidden && <Text weight="medium">{label}</Text>}
       <View
         className={`flex-row items-center rounded-option border bg-card pe-1 ${errorMessage ? "border-destructive" : focusBorderClassName}`}

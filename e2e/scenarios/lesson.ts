@@ -84,6 +84,9 @@ export const scenarios: Scenarios = {
     await app.getButton("lesson.takeQuiz").click();
     await capture("quiz-long-question");
 
+    await app.page.getByTestId("answer-option").last().scrollIntoViewIfNeeded();
+    await capture("quiz-long-question-end");
+
     await chooseOption(app, LONG_QUESTION, { isCorrect: false });
     await capture("quiz-long-feedback");
   },

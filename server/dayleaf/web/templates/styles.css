@@ -53,7 +53,7 @@ form {
   gap: 1rem;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 7vw);
   line-height: 1.25;
   hyphens: auto;
 }
