@@ -13,12 +13,17 @@ export function useTextScale(): number {
   return Math.min(MAX_TEXT_SCALE, Math.max(TEXT_SIZE_SCALES[textSize], fontScale));
 }
 
+/** Returns the window's width divided by the text scale, which sets how much text fits a line. */
+export function useScaledWidth(): number {
+  return useWindowDimensions().width / useTextScale();
+}
+
 /** Returns true when the screen is too narrow, at this text scale, for side-by-side text. */
 export function useIsSingleColumn(): boolean {
-  return useWindowDimensions().width / useTextScale() < MIN_SCALED_WIDTH_FOR_COLUMNS;
+  return useScaledWidth() < MIN_SCALED_WIDTH_FOR_COLUMNS;
 }
 
 /** Returns true when a line is so short, at this text scale, that text needs all of it. */
 export function useIsNarrowLine(): boolean {
-  return useWindowDimensions().width / useTextScale() < MIN_SCALED_WIDTH_FOR_ICONS;
+  return useScaledWidth() < MIN_SCALED_WIDTH_FOR_ICONS;
 }

@@ -6,10 +6,10 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useTextScale } from "@/hooks/use-text-scale";
+import { useScaledWidth } from "@/hooks/use-text-scale";
 
 const ROW_CLASS_NAME = "min-h-16 flex-row items-center gap-3 px-4 py-3";
-const MAX_TEXT_SCALE_WITH_ICON = 1.3;
+const MIN_SCALED_WIDTH_FOR_ICON = 260;
 
 /** One card of rows with dividers between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
@@ -34,7 +34,7 @@ type ContentProps = {
 };
 
 function RowContent({ icon, label, detail, isDestructive }: ContentProps): ReactNode {
-  const hasRoomForIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICON;
+  const hasRoomForIcon = useScaledWidth() >= MIN_SCALED_WIDTH_FOR_ICON;
   return (
     <>
       {icon && hasRoomForIcon && <IconTile icon={icon} isDestructive={isDestructive} />}
