@@ -5,11 +5,12 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, View, type ScrollView } from "react-native";
+import { Modal, View, type ScrollView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { KeyboardSafeArea } from "@/components/ui/keyboard-safe-area";
 import { Text } from "@/components/ui/text";
 import { useModalQueue } from "@/hooks/use-modal-queue";
 import { RevealContext, useScrollReveal } from "@/hooks/use-scroll-reveal";
@@ -70,7 +71,7 @@ export function SheetSurface({
   const contentRef = useRef<View>(null);
   const revealView = useScrollReveal(scrollViewRef, contentRef);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardSafeArea>
       <GestureHandlerRootView style={{ flex: 1 }}>
         <BottomSheet
           enablePanDownToClose
@@ -115,7 +116,7 @@ export function SheetSurface({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeArea>
   );
 }
 
