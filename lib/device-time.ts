@@ -20,7 +20,7 @@ function createLocalTimeFormat(): Intl.DateTimeFormat {
     day: "numeric",
     hour: "numeric",
     minute: "numeric",
-    hourCycle: "h23",
+    hour12: false,
   });
 }
 
@@ -28,7 +28,7 @@ function createLocalTimeFormat(): Intl.DateTimeFormat {
 function getLocalTime(timestamp: number, format = createLocalTimeFormat()): Date {
   const fields = format.format(timestamp).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
-  // Some implementations write midnight's hour as 24.
+  // With `hour12: false`, the hour after midnight can be written as 24.
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
