@@ -72,7 +72,7 @@ const DEFECTIVE_PAGES = [
   ["untranslated-text", "an English label", `<div aria-label="Try again"></div>`],
 ];
 
-const SOUND_PAGES = {
+const VALID_PAGES = {
   "a labelled 48 pt button": `<button aria-label="Ja" style="${TARGET_STYLE}"></button>`,
   "grey at 4.54:1": `<p style="color: #767676">Venus</p>`,
   "a long word of a lesson": `<p style="${NARROW_STYLE}">Entwässerungsgräben</p>`,
@@ -92,7 +92,7 @@ for (const [ruleName, cause, html] of DEFECTIVE_PAGES) {
   });
 }
 
-for (const [description, html] of Object.entries(SOUND_PAGES)) {
+for (const [description, html] of Object.entries(VALID_PAGES)) {
   test(`the audit accepts ${description}`, async ({ page }) => {
     expect(await findViolatedRules(page, html)).toEqual([]);
   });

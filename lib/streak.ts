@@ -1,7 +1,7 @@
 import { addLocalDays, type LocalDate } from "@/lib/dates";
 
 /** The streaks at which the companion gains a leaf. */
-const LEAF_STREAKS = [7, 30, 100];
+export const LEAF_STREAKS = [7, 30, 100] as const;
 
 export type StreakState = {
   current: number;

@@ -5,6 +5,7 @@ import { projectStreak, type StreakState } from "@/lib/streak";
 import type { RootState } from "@/store";
 import type { HomeResponse, LessonSummary } from "@/store/api/generated";
 import type { QueuedAttempt } from "@/store/attempt-storage";
+import { selectUnsentAttempts } from "@/store/slices/attempts";
 
 /** The cached Home as it stands now, with the unsent attempts counted in. */
 export type HomeView = {
@@ -44,11 +45,11 @@ export const selectHomeView = createSelector(
   [
     (state: RootState) => state.cache.home,
     (state: RootState) => state.cache.homeFetchDate,
-    (state: RootState) => state.attempts.queue,
+    selectUnsentAttempts,
     (state: RootState) => state.device.date,
     (state: RootState) => state.device.leagueWeekStart,
   ],
-  (home, homeFetchDate, queue, deviceDate, deviceWeekStart): HomeView | null => {
+  (home, homeFetchDate, attempts, deviceDate, deviceWeekStart): HomeView | null => {
     if (!home) {
       return null;
     }
@@ -56,7 +57,6 @@ export const selectHomeView = createSelector(
     const isCurrentDay = homeFetchDate === deviceDate || deviceDate <= home.local_date;
     const isCurrentWeek = deviceWeekStart <= home.week_start;
     const today = isCurrentDay ? home.local_date : deviceDate;
-    const attempts = queue.filter((attempt) => !attempt.isRefused);
     const completedDates = [
       ...home.recent_completed_dates,
       ...attempts.map((attempt) => attempt.localDate),

@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import type { RootState } from "@/store";
 import { applyAttempts } from "@/store/home-selectors";
+import { selectUnsentAttempts } from "@/store/slices/attempts";
 import { selectCachedLesson } from "@/store/slices/cache";
 
 const OFFLINE_LESSON_COUNT = 7;
@@ -11,14 +12,12 @@ export const selectSavedLessons = createSelector(
   [
     (state: RootState) => state.library.recentLessons,
     (state: RootState) => state.cache.lessons,
-    (state: RootState) => state.attempts.queue,
+    selectUnsentAttempts,
   ],
-  (recentLessons, cachedLessons, queue) => {
-    const attempts = queue.filter(({ isRefused }) => !isRefused);
-    return recentLessons
+  (recentLessons, cachedLessons, attempts) =>
+    recentLessons
       .filter((summary) => cachedLessons.some(({ id }) => id === summary.id))
-      .map((summary) => applyAttempts(summary, attempts));
-  },
+      .map((summary) => applyAttempts(summary, attempts)),
 );
 
 /** The lesson that Home offers without a network: an unfinished one, else the newest. */

@@ -5,7 +5,7 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useFriendNewsCount } from "@/hooks/use-friend-news-count";
+import { useFriendActivityCount } from "@/hooks/use-friend-activity-count";
 import { useTranslation } from "@/hooks/use-translation";
 
 const TABS = [
@@ -24,7 +24,7 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { translate } = useTranslation();
-  const friendNewsCount = useFriendNewsCount();
+  const friendActivityCount = useFriendActivityCount();
   const maxLabelScale = useWindowDimensions().width / LABELS_WIDTH;
   return (
     <View
@@ -35,15 +35,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? "primary" : "muted-foreground";
-        const hasNews = routeName === "friends" && friendNewsCount > 0;
+        const hasBadge = routeName === "friends" && friendActivityCount > 0;
         return (
           <Touchable
             key={routeName}
             role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityLabel={
-              hasNews
-                ? translate("friends.tabWithNews", { total: friendNewsCount })
+              hasBadge
+                ? translate("friends.tabWithNews", { total: friendActivityCount })
                 : translate(labelKey)
             }
             onPress={() => navigation.navigate(routeName)}
@@ -53,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               className={`h-8 w-[52px] items-center justify-center rounded-full ${isSelected ? "bg-primary-tint" : "bg-transparent"}`}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-              {hasNews && (
+              {hasBadge && (
                 <View className="absolute end-2 top-0 h-3.5 w-3.5 rounded-full border-2 border-background bg-destructive" />
               )}
             </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { LegalLinks } from "@/components/premium/legal-links";
+import { LegalLinks } from "@/components/ui/legal-links";
 import { Text } from "@/components/ui/text";
 import { useTranslation } from "@/hooks/use-translation";
 

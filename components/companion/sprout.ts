@@ -1,5 +1,6 @@
 import type { Drawing } from "@/lib/lottie/animation";
 import { createOscillation, type Vector } from "@/lib/lottie/properties";
+import { LEAF_STREAKS } from "@/lib/streak";
 
 import { COLORS } from "./colors";
 
@@ -14,9 +15,9 @@ interface Leaf {
 // In drawing order. A negative horizontal scale points the leaf to the left.
 // prettier-ignore
 const LEAVES: Leaf[] = [
-  { minimumStreak: 100, position: [100, 47], rotation: -56, scale: [66, 66], color: COLORS.gold },
-  { minimumStreak: 30, position: [99, 62], rotation: -36, scale: [-62, 62], color: COLORS.darkLeaf },
-  { minimumStreak: 7, position: [101, 61], rotation: 32, scale: [62, 62], color: COLORS.limeLeaf },
+  { minimumStreak: LEAF_STREAKS[2], position: [100, 47], rotation: -56, scale: [66, 66], color: COLORS.gold },
+  { minimumStreak: LEAF_STREAKS[1], position: [99, 62], rotation: -36, scale: [-62, 62], color: COLORS.darkLeaf },
+  { minimumStreak: LEAF_STREAKS[0], position: [101, 61], rotation: 32, scale: [62, 62], color: COLORS.limeLeaf },
   { minimumStreak: 0, position: [100, 53], rotation: -2, scale: [-76, 76], color: COLORS.lightLeaf },
   { minimumStreak: 0, position: [100, 50], rotation: 0, scale: [100, 100], color: COLORS.darkLeaf },
 ];

@@ -19,8 +19,8 @@ type Props = { request: FriendRequest; onSelect: (request: FriendRequest) => voi
 export function IncomingRequestCard({ request, onSelect }: Props): ReactNode {
   const { translate } = useTranslation();
   const isSingleColumn = useIsSingleColumn();
-  const [accept, acceptance] = useAcceptFriendRequestMutation();
-  const [decline, refusal] = useDeclineFriendRequestMutation();
+  const [acceptRequest, acceptance] = useAcceptFriendRequestMutation();
+  const [declineRequest, refusal] = useDeclineFriendRequestMutation();
   // A successful answer stays busy until the refetch removes this card.
   const isAccepting = acceptance.isLoading || acceptance.isSuccess;
   const isDeclining = refusal.isLoading || refusal.isSuccess;
@@ -44,7 +44,7 @@ export function IncomingRequestCard({ request, onSelect }: Props): ReactNode {
           isLoading={isDeclining}
           isDisabled={isAccepting}
           className={buttonClassName}
-          onPress={() => decline(request.id)}
+          onPress={() => declineRequest(request.id)}
         />
         <Button
           label={acceptLabel}
@@ -53,7 +53,7 @@ export function IncomingRequestCard({ request, onSelect }: Props): ReactNode {
           isLoading={isAccepting}
           isDisabled={isDeclining}
           className={buttonClassName}
-          onPress={() => accept(request.id)}
+          onPress={() => acceptRequest(request.id)}
         />
       </View>
     </Card>
@@ -62,7 +62,8 @@ export function IncomingRequestCard({ request, onSelect }: Props): ReactNode {
 
 export function OutgoingRequestCard({ request, onSelect }: Props): ReactNode {
   const { translate } = useTranslation();
-  const [cancel, { error, isLoading, isSuccess }] = useCancelFriendRequestMutation();
+  const [cancelRequest, { error, isLoading, isSuccess }] =
+    useCancelFriendRequestMutation();
   const cancelLabel = translate("common.cancel");
   return (
     <PersonCard
@@ -77,7 +78,7 @@ export function OutgoingRequestCard({ request, onSelect }: Props): ReactNode {
           variant="secondary"
           isCompact
           isLoading={isLoading || isSuccess}
-          onPress={() => cancel(request.id)}
+          onPress={() => cancelRequest(request.id)}
         />
       }
     />

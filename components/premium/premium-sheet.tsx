@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { Companion } from "@/components/companion/companion";
-import { LegalLinks } from "@/components/premium/legal-links";
 import { ManageSubscriptionLink } from "@/components/premium/manage-subscription-link";
 import { Paywall } from "@/components/premium/paywall";
 import { PremiumBenefits } from "@/components/premium/premium-benefits";
 import { SubscriptionSummary } from "@/components/premium/subscription-summary";
 import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
+import { LegalLinks } from "@/components/ui/legal-links";
 import { SheetSurface } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";

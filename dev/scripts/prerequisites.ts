@@ -28,35 +28,36 @@ function runPython(...pythonArguments: string[]): boolean {
   return spawnSync(PYTHON_PATH, pythonArguments, { cwd: SERVER_DIRECTORY }).status === 0;
 }
 
-type Prerequisite = { isMet: () => boolean; remedy: string };
+type Prerequisite = { isMet: () => boolean; errorMessage: string };
 
 export const SERVER_PREREQUISITES: Prerequisite[] = [
   {
     isMet: () => runPython("-c", "import fastapi, pytest"),
-    remedy:
+    errorMessage:
       "The server's packages are missing. Run: python3 -m venv server/.venv && server/.venv/bin/pip install --retries 1 -r server/requirements-dev.txt",
   },
   {
     isMet: () => runPython("-m", "dev.check_database"),
-    remedy:
+    errorMessage:
       "PostgreSQL is not usable. Start it, and give your role CREATEDB or set DATABASE_URL to a role that has it.",
   },
   {
     isMet: () => findOnPath("espeak-ng") !== undefined,
-    remedy: "eSpeak NG is missing. Install the espeak-ng package.",
+    errorMessage: "eSpeak NG is missing. Install the espeak-ng package.",
   },
 ];
 
 export const BROWSER_PREREQUISITE: Prerequisite = {
   isMet: () => findChromium() !== undefined,
-  remedy: "Chromium is missing. Install it, or set CHROMIUM_PATH to a Chrome executable.",
+  errorMessage:
+    "Chromium is missing. Install it, or set CHROMIUM_PATH to a Chrome executable.",
 };
 
-/** Exits with the remedy of the first unmet prerequisite. */
+/** Exits with the error message of the first unmet prerequisite. */
 export function requirePrerequisites(prerequisites: Prerequisite[]): void {
   const unmet = prerequisites.find(({ isMet }) => !isMet());
   if (unmet) {
-    console.error(unmet.remedy);
+    console.error(unmet.errorMessage);
     process.exit(1);
   }
 }

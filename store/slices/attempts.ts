@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { AttemptResponse } from "@/store/api/generated";
 import type { QueuedAttempt } from "@/store/attempt-storage";
@@ -14,6 +14,11 @@ const initialState: AttemptsState = { queue: [] };
 function removeAttempt(state: AttemptsState, attemptId: string): void {
   state.queue = state.queue.filter(({ request }) => request.id !== attemptId);
 }
+
+const getUnsentAttempts = createSelector(
+  [(state: AttemptsState) => state.queue],
+  (queue) => queue.filter((attempt) => !attempt.isRefused),
+);
 
 export const attemptsSlice = createSlice({
   name: "attempts",
@@ -45,8 +50,8 @@ export const attemptsSlice = createSlice({
     builder.addCase(sessionEnded, () => initialState);
   },
   selectors: {
-    selectUnsentAttemptCount: (state) =>
-      state.queue.filter((attempt) => !attempt.isRefused).length,
+    selectUnsentAttempts: getUnsentAttempts,
+    selectUnsentAttemptCount: (state) => getUnsentAttempts(state).length,
     selectRefusedAttemptCount: (state) =>
       state.queue.filter((attempt) => attempt.isRefused).length,
   },
@@ -59,5 +64,8 @@ export const {
   queueLoaded,
   refusalsDismissed,
 } = attemptsSlice.actions;
-export const { selectRefusedAttemptCount, selectUnsentAttemptCount } =
-  attemptsSlice.selectors;
+export const {
+  selectRefusedAttemptCount,
+  selectUnsentAttemptCount,
+  selectUnsentAttempts,
+} = attemptsSlice.selectors;

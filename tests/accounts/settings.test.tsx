@@ -1,8 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { completeQuiz } from "@/store/attempt-thunks";
-import { questionAnswered } from "@/store/slices/quiz";
-
+import { finishQuiz } from "../offline/attempt-helpers";
 import { buildLesson, buildUser } from "../support/fixtures";
 import { buildErrorResponse, MockResponse } from "../support/mock-api";
 import { renderApp } from "../support/render-app";
@@ -152,15 +150,7 @@ describe("Settings", () => {
 
   test("signing out with an unsent attempt warns first", async () => {
     const { phone, store } = await openScreen("/settings");
-    for (const questionIndex of [0, 1, 2, 3]) {
-      act(
-        () =>
-          void store.dispatch(
-            questionAnswered({ lessonId: "lesson-1", questionIndex, optionIndex: 0 }),
-          ),
-      );
-    }
-    await act(() => store.dispatch(completeQuiz(buildLesson())));
+    await act(() => finishQuiz(store, buildLesson()));
 
     await pressControl("Sign out");
 

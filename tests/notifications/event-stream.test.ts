@@ -2,7 +2,7 @@ import { createEventStream } from "@/services/event-stream";
 
 import { createMockSocketClass } from "../support/mock-socket";
 
-function subscribe() {
+function openStream() {
   const Socket = createMockSocketClass();
   const listeners = { onEvent: jest.fn(), onResume: jest.fn() };
   const stream = createEventStream("https://api.dayleaf.test", Socket);
@@ -21,7 +21,7 @@ function measureReconnectDelay(sockets) {
 afterEach(() => jest.restoreAllMocks());
 
 test("the token is sent in the first message, not in the URL", () => {
-  const { sockets } = subscribe();
+  const { sockets } = openStream();
 
   sockets[0].acceptSubscription();
 
@@ -31,7 +31,7 @@ test("the token is sent in the first message, not in the URL", () => {
 
 test("the reconnect delay doubles up to a minute", () => {
   jest.spyOn(Math, "random").mockReturnValue(1);
-  const { sockets } = subscribe();
+  const { sockets } = openStream();
 
   const delays = Array.from({ length: 8 }, () => measureReconnectDelay(sockets) / 1000);
 
@@ -39,7 +39,7 @@ test("the reconnect delay doubles up to a minute", () => {
 });
 
 test("a subscription resets the reconnect delay", () => {
-  const { sockets } = subscribe();
+  const { sockets } = openStream();
   measureReconnectDelay(sockets);
   measureReconnectDelay(sockets);
 
@@ -49,7 +49,7 @@ test("a subscription resets the reconnect delay", () => {
 });
 
 test("only a subscription after a gap counts as resuming", () => {
-  const { sockets, onResume } = subscribe();
+  const { sockets, onResume } = openStream();
   sockets[0].acceptSubscription();
   expect(onResume).not.toHaveBeenCalled();
 
@@ -60,7 +60,7 @@ test("only a subscription after a gap counts as resuming", () => {
 });
 
 test("a handshake that hangs is abandoned and retried", () => {
-  const { sockets } = subscribe();
+  const { sockets } = openStream();
 
   jest.advanceTimersByTime(16_000);
 
@@ -68,7 +68,7 @@ test("a handshake that hangs is abandoned and retried", () => {
 });
 
 test("a revoked session does not reconnect", () => {
-  const { sockets } = subscribe();
+  const { sockets } = openStream();
 
   sockets[0].emitClose(4401);
   jest.advanceTimersByTime(120_000);
@@ -77,7 +77,7 @@ test("a revoked session does not reconnect", () => {
 });
 
 test("unsubscribing cancels a pending reconnect", () => {
-  const { sockets, unsubscribe } = subscribe();
+  const { sockets, unsubscribe } = openStream();
   sockets[0].emitClose();
 
   unsubscribe();

@@ -3,12 +3,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { NotificationTasks } from "@/components/notifications/notification-tasks";
 import { PermissionOffer } from "@/components/notifications/permission-offer";
 import { dailyLoopApi } from "@/store/api/daily-loop";
-import { completeQuiz } from "@/store/attempt-thunks";
 import { signOut, startSession } from "@/store/session-thunks";
 import { calendarRead, foregroundChanged } from "@/store/slices/device";
 import { languageChosen } from "@/store/slices/preferences";
-import { questionAnswered } from "@/store/slices/quiz";
 
+import { finishQuiz } from "../offline/attempt-helpers";
 import { buildLesson, buildUser } from "../support/fixtures";
 import { NO_CONTENT } from "../support/friends";
 import { advanceTime, renderWithProviders } from "../support/render-app";
@@ -18,7 +17,7 @@ import { setDeviceTimeZone } from "../support/time-zone";
 const TOKEN_ROUTE = "PUT /v1/device-token";
 
 /** Launches at 07:30, with the reminder at 08:00. */
-async function launch(permissionStatus = "granted") {
+async function launchApp(permissionStatus = "granted") {
   jest.setSystemTime(new Date("2027-03-10T07:30:00Z"));
   const phone = await createSignedInPhone();
   const { push } = phone.services;
@@ -40,7 +39,7 @@ async function launch(permissionStatus = "granted") {
   const getFirstTrigger = () => push.reminders[0].triggerAt.toISOString().slice(0, 16);
   const returnToForeground = () =>
     dispatch(foregroundChanged(false), foregroundChanged(true));
-  return { phone, push, dispatch, getFirstTrigger, returnToForeground };
+  return { phone, store, push, dispatch, getFirstTrigger, returnToForeground };
 }
 
 function updateProfile(profile) {
@@ -51,21 +50,18 @@ afterEach(() => setDeviceTimeZone("UTC"));
 
 describe("reminders", () => {
   test("a lesson finished offline at 07:30 cancels today's and keeps tomorrow's", async () => {
-    const { phone, dispatch, getFirstTrigger } = await launch();
+    const { phone, store, dispatch, getFirstTrigger } = await launchApp();
     await dispatch(dailyLoopApi.endpoints.getHome.initiate());
     act(() => phone.setOnline(false));
     expect(getFirstTrigger()).toBe("2027-03-10T08:00");
 
-    const answers = [0, 1, 2, 3].map((questionIndex) =>
-      questionAnswered({ lessonId: "lesson-1", questionIndex, optionIndex: 0 }),
-    );
-    await dispatch(...answers, completeQuiz(buildLesson()));
+    await act(() => finishQuiz(store, buildLesson()));
 
     expect(getFirstTrigger()).toBe("2027-03-11T08:00");
   });
 
   test("follow the language", async () => {
-    const { push, dispatch } = await launch();
+    const { push, dispatch } = await launchApp();
 
     await dispatch(languageChosen("he"));
 
@@ -75,7 +71,7 @@ describe("reminders", () => {
   });
 
   test("follow the reminder time", async () => {
-    const { dispatch, getFirstTrigger } = await launch();
+    const { dispatch, getFirstTrigger } = await launchApp();
 
     await dispatch(updateProfile({ reminder_time: "19:15" }));
 
@@ -83,7 +79,7 @@ describe("reminders", () => {
   });
 
   test("follow the time zone", async () => {
-    const { dispatch, getFirstTrigger } = await launch();
+    const { dispatch, getFirstTrigger } = await launchApp();
 
     setDeviceTimeZone("America/New_York");
     await dispatch(calendarRead());
@@ -92,7 +88,7 @@ describe("reminders", () => {
   });
 
   test("move forward when the app returns to the foreground", async () => {
-    const { getFirstTrigger, returnToForeground } = await launch();
+    const { getFirstTrigger, returnToForeground } = await launchApp();
 
     jest.setSystemTime(new Date("2027-03-20T07:00:00Z"));
     await returnToForeground();
@@ -101,7 +97,7 @@ describe("reminders", () => {
   });
 
   test("are removed when turned off", async () => {
-    const { push, dispatch } = await launch();
+    const { push, dispatch } = await launchApp();
 
     await dispatch(updateProfile({ reminder_enabled: false }));
 
@@ -109,7 +105,7 @@ describe("reminders", () => {
   });
 
   test("start once permission is granted in the system settings", async () => {
-    const { push, returnToForeground } = await launch("denied");
+    const { push, returnToForeground } = await launchApp("denied");
     expect(push.reminders).toEqual([]);
 
     push.permissionStatus = "granted";
@@ -119,7 +115,7 @@ describe("reminders", () => {
   });
 
   test("start on a new phone once the offer is accepted", async () => {
-    const { push } = await launch("undetermined");
+    const { push } = await launchApp("undetermined");
 
     fireEvent.press(screen.getByText("Allow notifications"));
     await advanceTime();
@@ -130,7 +126,7 @@ describe("reminders", () => {
 
 describe("the device token", () => {
   test("is saved for each account that signs in", async () => {
-    const { phone, dispatch } = await launch();
+    const { phone, dispatch } = await launchApp();
 
     await dispatch(
       startSession({ session_token: "token-2", user: buildUser({ id: "user-2" }) }),
@@ -141,7 +137,7 @@ describe("the device token", () => {
   });
 
   test("is retried until the server has it", async () => {
-    const { phone, push, returnToForeground } = await launch();
+    const { phone, push, returnToForeground } = await launchApp();
     push.deviceToken = { ...push.deviceToken, token: "rotated" };
     phone.api.isReachable = false;
     await returnToForeground();
@@ -155,14 +151,14 @@ describe("the device token", () => {
   });
 
   test("is not requested without permission", async () => {
-    const { push } = await launch("denied");
+    const { push } = await launchApp("denied");
 
     expect(push.calls).not.toContain("registerToken");
   });
 });
 
 test("an offline sign-out stops reminders and remote notifications", async () => {
-  const { phone, push, dispatch } = await launch();
+  const { phone, push, dispatch } = await launchApp();
   act(() => phone.setOnline(false));
 
   await dispatch(signOut());
