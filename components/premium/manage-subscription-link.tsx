@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonVariant } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useLinkOpener } from "@/hooks/use-link-opener";
 import { useServices } from "@/hooks/use-services";
@@ -8,7 +8,11 @@ import { useTranslation } from "@/hooks/use-translation";
 import { premiumApi } from "@/store/api/premium";
 
 /** Opens this phone's store subscriptions, unless the subscription is in the other store. */
-export function ManageSubscriptionLink(): ReactNode {
+export function ManageSubscriptionLink({
+  variant = "link",
+}: {
+  variant?: ButtonVariant;
+}): ReactNode {
   const { translate } = useTranslation();
   const { billing } = useServices();
   const { openLink, failureMessage } = useLinkOpener();
@@ -20,7 +24,7 @@ export function ManageSubscriptionLink(): ReactNode {
   return (
     <>
       <Button
-        variant="link"
+        variant={variant}
         label={translate("premium.manage")}
         onPress={() => openLink(billing.manageUrl())}
       />

@@ -23,11 +23,7 @@ function Benefit({ icon, title, detail, hint }: BenefitProps): ReactNode {
         <Text variant="caption" color="muted-foreground">
           {detail}
         </Text>
-        {hint !== null && (
-          <Text variant="caption" weight="medium" color="primary">
-            {hint}
-          </Text>
-        )}
+        {hint !== null && <Text variant="caption">{hint}</Text>}
       </View>
     </View>
   );

@@ -27,6 +27,7 @@ function PremiumContent({
   if (!status.subscription) {
     return <Paywall status={status} />;
   }
+  const hasPaymentFailed = status.subscription.renewal_status === "payment_failed";
   return (
     <>
       <SubscriptionSummary subscription={status.subscription} />
@@ -34,8 +35,12 @@ function PremiumContent({
       <Text variant="caption" color="muted-foreground" isCentered>
         {translate("premium.subscription.keepLessons")}
       </Text>
-      <ManageSubscriptionLink />
-      <Button label={translate("common.done")} onPress={onClose} />
+      <ManageSubscriptionLink variant={hasPaymentFailed ? "primary" : "link"} />
+      <Button
+        label={translate("common.done")}
+        variant={hasPaymentFailed ? "secondary" : "primary"}
+        onPress={onClose}
+      />
     </>
   );
 }

@@ -34,7 +34,11 @@ export function StreakCard({ streak, today, completedDates }: Props): ReactNode 
       {leafMessage !== false && (
         <View className="flex-row items-center gap-2 pt-1">
           <Icon name="leaf" color="primary" />
-          <Text weight={hasNewLeaf ? "medium" : "regular"} className="flex-1">
+          <Text
+            variant={hasNewLeaf ? "body" : "caption"}
+            weight="medium"
+            className="flex-1"
+          >
             {leafMessage}
           </Text>
         </View>

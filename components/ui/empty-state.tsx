@@ -31,7 +31,7 @@ export function EmptyState({
         (typeof illustration === "string" ? (
           <View>
             <Companion mood="idle" size={136} />
-            <View className="absolute -end-5 top-1 h-14 w-14 items-center justify-center rounded-full rounded-es-md bg-card-muted">
+            <View className="absolute -end-9 top-2 h-14 w-14 items-center justify-center rounded-full rounded-es-md bg-card-muted">
               <Icon name={illustration as IconName} size={28} color="muted-foreground" />
             </View>
           </View>

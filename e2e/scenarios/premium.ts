@@ -8,11 +8,15 @@ const FAILURES = [
   ["pending", "pending"],
 ] as const;
 
-async function openSheet(app, account) {
-  await app.launch(account, "/premium");
+async function hideFakeStorePanel(app) {
   await app.page.addStyleTag({
     content: "[data-testid=fake-store-panel] { opacity: 0 }",
   });
+}
+
+async function openSheet(app, account) {
+  await app.launch(account, "/premium");
+  await hideFakeStorePanel(app);
 }
 
 async function openSheetWithStatus({ api, app }, overrides) {
@@ -81,6 +85,11 @@ export const scenarios: Scenarios = {
     await app.launch(account);
     await app.getText("premium.paymentProblem.message").waitFor();
     await capture("home-payment-failed");
+
+    await app.getButton("premium.paymentProblem.action").click();
+    await hideFakeStorePanel(app);
+    await app.getButton("premium.manage").waitFor();
+    await capture("premium-update-payment");
   },
 
   async "lesson and results"({ api, app, capture }) {

@@ -148,3 +148,13 @@ test("tapping a cheer notification opens Friends", async () => {
 
   expect(screen.getByText("Your friends")).toBeVisible();
 });
+
+test("Blocked people is not offered while nobody is blocked", async () => {
+  const phone = await createPhoneWithFriends();
+  phone.api.setRoute("GET /v1/blocks", { users: [] });
+
+  await renderApp(phone, "/friends");
+
+  expect(screen.getByText("Your friend code")).toBeVisible();
+  expect(screen.queryByLabelText("Blocked people")).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { buildHome, buildUser } from "../support/fixtures";
+import { buildHome, buildLesson, buildUser } from "../support/fixtures";
 import { buildLeague, buildMembers, buildProgress } from "../support/league-fixtures";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createSignedInPhone } from "../support/test-phone";
@@ -34,6 +34,23 @@ describe("League", () => {
 
     expect(screen.getByLabelText("Rank 4, You, 50 points, Promotion zone")).toBeVisible();
   });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])(
+    "with no group and is_completed %s, %i buttons lead to the lesson",
+    async (isCompleted, buttonCount) => {
+      const home = buildHome({ lesson: buildLesson({ is_completed: isCompleted }) });
+
+      await openLeague({ members: [] }, { "GET /v1/home": home });
+
+      expect(screen.getByText("One quiz and you’re in")).toBeVisible();
+      expect(screen.queryAllByLabelText("Go to today’s lesson")).toHaveLength(
+        buttonCount,
+      );
+    },
+  );
 
   test("the time left follows the server's clock, not the phone's", async () => {
     await openLeague();
