@@ -2,8 +2,6 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileForm } from "@/components/onboarding/profile-form";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
 import { TOPIC_KEYS } from "@/constants/topics";
 
 export default function OnboardingProfileScreen(): ReactNode {
@@ -15,9 +13,5 @@ export default function OnboardingProfileScreen(): ReactNode {
   if (topicKeys.length === 0 || !reminderTime) {
     return <Redirect href="/onboarding" />;
   }
-  return (
-    <Screen header={<ScreenHeader />}>
-      <ProfileForm topicKeys={topicKeys} reminderTime={reminderTime} />
-    </Screen>
-  );
+  return <ProfileForm topicKeys={topicKeys} reminderTime={reminderTime} />;
 }

@@ -8,6 +8,7 @@ import {
   LEAGUE_TIERS,
   PROMOTED_RANK_COUNT,
 } from "@/constants/league-tiers";
+import { useHasRoomForPictures } from "@/hooks/use-is-short-screen";
 import { useTranslation } from "@/hooks/use-translation";
 import { formatTimeLeft } from "@/lib/time-left";
 
@@ -18,6 +19,7 @@ type Props = { tier: number; userRank: number | undefined; minutesLeft: number }
 
 export function LeagueHeader({ tier, userRank, minutesLeft }: Props): ReactNode {
   const { translate } = useTranslation();
+  const hasRoomForBadges = useHasRoomForPictures();
   const goal =
     tier < LEAGUE_TIERS.length
       ? translate("league.promotionRule", { size: PROMOTED_RANK_COUNT })
@@ -28,7 +30,7 @@ export function LeagueHeader({ tier, userRank, minutesLeft }: Props): ReactNode 
       : translate("league.weekEnded");
   return (
     <View className="gap-2.5">
-      <TierBadges currentTier={tier} />
+      {hasRoomForBadges && <TierBadges currentTier={tier} />}
       <View className="gap-0.5">
         <Text variant="title" role="heading" isCentered>
           {translate(`league.names.${getLeagueTier(tier).key}`)}

@@ -10,7 +10,8 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ErrorNotice } from "@/components/ui/notice";
-import { ScreenTitle } from "@/components/ui/screen-header";
+import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { ScreenHeader, ScreenTitle } from "@/components/ui/screen-header";
 import { SpeechBubble } from "@/components/ui/speech-bubble";
 import { Text } from "@/components/ui/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
@@ -18,6 +19,7 @@ import { useAsyncAction } from "@/hooks/use-async-action";
 import { useFormErrors } from "@/hooks/use-form-errors";
 import { useProfileEditor } from "@/hooks/use-profile-editor";
 import { usePushPermission } from "@/hooks/use-push-permission";
+import { useIsSingleColumn } from "@/hooks/use-text-scale";
 import { useTimeLabel } from "@/hooks/use-time-label";
 import { useTranslation } from "@/hooks/use-translation";
 import type { TimeOfDay } from "@/lib/time-of-day";
@@ -38,6 +40,7 @@ export function ProfileForm({ topicKeys, reminderTime }: Props): ReactNode {
   const { fieldMessages, formError } = useFormErrors(error, {
     name: DISPLAY_NAME_ERROR_CODES,
   });
+  const isSingleColumn = useIsSingleColumn();
   const canAskPermission = status === "undetermined";
 
   const submission = useAsyncAction(async (isReminderEnabled: boolean) => {
@@ -53,8 +56,27 @@ export function ProfileForm({ topicKeys, reminderTime }: Props): ReactNode {
     });
   });
 
+  const skipButton = status !== "denied" && (
+    <Button
+      label={translate("onboarding.skipReminder")}
+      variant="link"
+      onPress={() => submission.runAction(false)}
+    />
+  );
+  // With large text, a second button in the footer would leave the keyboard no room.
+  const footer = (
+    <ScreenFooter>
+      <Button
+        label={translate(canAskPermission ? "onboarding.remindMe" : "onboarding.start")}
+        isLoading={submission.isRunning}
+        onPress={() => submission.runAction(true)}
+      />
+      {!isSingleColumn && skipButton}
+    </ScreenFooter>
+  );
+
   return (
-    <>
+    <Screen header={<ScreenHeader />} footer={footer}>
       <ScreenTitle title={translate("onboarding.profileTitle")} />
       <SpeechBubble
         speaker={<Companion mood="wave" size={84} />}
@@ -81,21 +103,8 @@ export function ProfileForm({ topicKeys, reminderTime }: Props): ReactNode {
           )}
         </Card>
       )}
-      <View className="grow justify-end gap-2">
-        <ErrorNotice error={formError} />
-        <Button
-          label={translate(canAskPermission ? "onboarding.remindMe" : "onboarding.start")}
-          isLoading={submission.isRunning}
-          onPress={() => submission.runAction(true)}
-        />
-        {status !== "denied" && (
-          <Button
-            label={translate("onboarding.skipReminder")}
-            variant="link"
-            onPress={() => submission.runAction(false)}
-          />
-        )}
-      </View>
-    </>
+      {isSingleColumn && skipButton}
+      <ErrorNotice error={formError} />
+    </Screen>
   );
 }

@@ -4,7 +4,11 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsNarrowLine } from "@/hooks/use-text-scale";
 import { useTranslation } from "@/hooks/use-translation";
+
+/** Keeps a greeting and the streak on one line. */
+const NARROW_TITLE_MAX_SCALE = 1.05;
 
 type HeaderProps = { title?: string; actions?: ReactNode };
 
@@ -35,9 +39,10 @@ type TitleProps = { title: string; action?: ReactNode };
 
 /** The large title that opens a screen's content. `action` wraps below it when needed. */
 export function ScreenTitle({ title, action }: TitleProps): ReactNode {
+  const maxScale = useIsNarrowLine() ? NARROW_TITLE_MAX_SCALE : undefined;
   return (
     <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-2">
-      <Text variant="title" role="heading" className="shrink">
+      <Text variant="title" role="heading" maxScale={maxScale} className="shrink">
         {title}
       </Text>
       {action}
