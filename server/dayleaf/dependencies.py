@@ -10,7 +10,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.context import AppContext
 
@@ -38,15 +38,6 @@ async def open_database_session(connection: HTTPConnection) -> AsyncIterator[Asy
         await database.commit()
 
 
-async def open_read_connection(connection: HTTPConnection) -> AsyncIterator[AsyncConnection]:
-    context = await get_context(connection)
-    async with context.read_engine.connect() as read_connection:
-        yield read_connection
-
-
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # Function scope commits before the response is sent, so a failed commit is reported as an error.
 Database = Annotated[AsyncSession, Depends(open_database_session, scope="function")]
-# For a read that loads no ORM object; it takes less CPU time than Database. A route uses only one
-# of the two, because requests that each wait for a second connection can deadlock.
-ReadConnection = Annotated[AsyncConnection, Depends(open_read_connection, scope="function")]

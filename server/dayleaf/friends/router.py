@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
-from dayleaf.dependencies import Context, CurrentTime, Database, ReadConnection
+from dayleaf.auth.dependencies import AuthenticatedRead, CurrentUser
+from dayleaf.dependencies import Context, CurrentTime, Database
 from dayleaf.friends.blocks import create_block, delete_block, load_blocked_users
 from dayleaf.friends.cheers import create_cheer, load_unseen_cheers, record_cheers_seen
 from dayleaf.friends.codes import build_invitation_url
@@ -41,12 +41,10 @@ async def list_friends(
 
 
 @router.get("/friends/activity")
-async def get_friend_activity(
-    caller: CurrentCaller, connection: ReadConnection
-) -> FriendActivityResponse:
+async def get_friend_activity(read: AuthenticatedRead) -> FriendActivityResponse:
     return FriendActivityResponse(
-        incoming_request_count=await count_incoming_requests(connection, caller.id),
-        unseen_cheers=await load_unseen_cheers(connection, caller.id),
+        incoming_request_count=await count_incoming_requests(read.connection, read.caller.id),
+        unseen_cheers=await load_unseen_cheers(read.connection, read.caller.id),
     )
 
 
@@ -98,8 +96,8 @@ async def cancel_friend_request(request_id: UUID, user: CurrentUser, database: D
 
 
 @router.get("/blocks")
-async def list_blocks(caller: CurrentCaller, connection: ReadConnection) -> BlocksResponse:
-    return BlocksResponse(users=await load_blocked_users(connection, caller.id))
+async def list_blocks(read: AuthenticatedRead) -> BlocksResponse:
+    return BlocksResponse(users=await load_blocked_users(read.connection, read.caller.id))
 
 
 @router.put("/blocks/{user_id}", status_code=204)

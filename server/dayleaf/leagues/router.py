@@ -2,9 +2,9 @@ from datetime import date
 
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
+from dayleaf.auth.dependencies import AuthenticatedRead, CurrentUser
 from dayleaf.clock import get_week_start
-from dayleaf.dependencies import CurrentTime, Database, ReadConnection
+from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.leagues.rankings import load_friend_ranking, load_league, store_result_seen
 from dayleaf.leagues.schemas import FriendRankingResponse, LeagueResponse
 
@@ -19,10 +19,10 @@ async def get_league(
 
 
 @router.get("/friends")
-async def get_friend_ranking(
-    caller: CurrentCaller, connection: ReadConnection, current_time: CurrentTime
-) -> FriendRankingResponse:
-    members = await load_friend_ranking(connection, caller.id, get_week_start(current_time))
+async def get_friend_ranking(read: AuthenticatedRead) -> FriendRankingResponse:
+    members = await load_friend_ranking(
+        read.connection, read.caller.id, get_week_start(read.current_time)
+    )
     return FriendRankingResponse(members=members)
 
 

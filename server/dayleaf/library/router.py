@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dayleaf.auth.dependencies import CurrentCaller
-from dayleaf.dependencies import ReadConnection
+from dayleaf.auth.dependencies import AuthenticatedRead
 from dayleaf.library.schemas import LibraryPage
 from dayleaf.library.service import load_library_page
 from dayleaf.schemas import SafeText
@@ -17,13 +16,12 @@ router = APIRouter(prefix="/v1/library", tags=["library"])
 
 @router.get("")
 async def get_library_page(
-    caller: CurrentCaller,
-    connection: ReadConnection,
+    read: AuthenticatedRead,
     topic_key: TopicKey | None = None,
     search: Annotated[SafeText, Query(max_length=MAX_SEARCH_LENGTH)] = "",
     cursor: UUID | None = None,
 ) -> LibraryPage:
     """Return one page of the user's lessons. `search` matches the title and the subtopic."""
     return await load_library_page(
-        connection, caller.id, topic_key=topic_key, search=search, cursor=cursor
+        read.connection, read.caller.id, topic_key=topic_key, search=search, cursor=cursor
     )

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from dayleaf.auth.dependencies import CurrentCaller, CurrentUser
+from dayleaf.auth.dependencies import AuthenticatedRead, CurrentUser
 from dayleaf.clock import get_local_date
-from dayleaf.dependencies import CurrentTime, Database, ReadConnection
+from dayleaf.dependencies import CurrentTime, Database
 from dayleaf.review.queries import load_review
 from dayleaf.review.scheduling import record_review_answer
 from dayleaf.review.schemas import ReviewAnswerRequest, ReviewResponse
@@ -11,11 +11,11 @@ router = APIRouter(prefix="/v1/review", tags=["review"])
 
 
 @router.get("")
-async def get_review(
-    caller: CurrentCaller, connection: ReadConnection, current_time: CurrentTime
-) -> ReviewResponse:
+async def get_review(read: AuthenticatedRead) -> ReviewResponse:
     """Return today's review, also before today's lesson is done, so that the app can cache it."""
-    return await load_review(connection, caller.id, get_local_date(current_time, caller.timezone))
+    return await load_review(
+        read.connection, read.caller.id, get_local_date(read.current_time, read.caller.timezone)
+    )
 
 
 @router.post("/answers", status_code=204)
