@@ -17,7 +17,7 @@ export function AudioNotice({ icon, message, actions }: Props): ReactNode {
   return (
     <View className="gap-2">
       <FooterNote icon={icon} message={message} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {actions.map(({ label, onPress }) => (
           <Touchable
             key={label}

@@ -107,6 +107,17 @@ export const scenarios: Scenarios = {
     await capture("lesson-no-device-voice");
   },
 
+  async "audio not downloaded"({ api, app, capture }) {
+    await app.stallResponse("/audio/stalled.mp3");
+    await launchWithLesson(
+      { api, app },
+      { audio_status: "ready", audio_url: "/audio/stalled.mp3" },
+    );
+    await app.setOnline(false);
+    await app.getText("lesson.audio.unavailable").waitFor();
+    await capture("lesson-audio-offline");
+  },
+
   async "pending audio"({ api, app, capture }) {
     await launchWithLesson({ api, app }, { audio_status: "pending", audio_url: null });
     await capture("lesson-audio-pending");

@@ -39,8 +39,13 @@ export const scenarios: Scenarios = {
     await app.getButton("common.close").click();
 
     await app.setOnline(false);
-    await app.getText("progress.offlineNotice").scrollIntoViewIfNeeded();
+    await app.openPath("/progress");
+    await app.getText("progress.offlineNotice").waitFor();
     await capture("progress-offline");
+
+    await bubble.click();
+    await app.getText("common.offlineTitle").waitFor();
+    await capture("progress-subtopics-offline");
   },
 
   async sizes({ api, app, capture }) {
