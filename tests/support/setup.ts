@@ -1,4 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+import { runInThisContext } from "node:vm";
+
+// Jest kills a worker that takes over 500 ms to exit, and Node needs about that long to dispose
+// of a worker's 1 GB heap. `exit` skips the disposal. A leaked handle still prevents `beforeExit`.
+const workerProcess = runInThisContext("process");
+if (workerProcess.send && workerProcess.listenerCount("beforeExit") === 0) {
+  workerProcess.once("beforeExit", workerProcess.exit);
+}
 
 // Hermes has none of these.
 for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat", "Segmenter"]) {
