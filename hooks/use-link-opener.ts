@@ -17,6 +17,6 @@ export function useLinkOpener(): LinkOpener {
       setFailedUrl(null);
       Linking.openURL(url).catch(() => setFailedUrl(url));
     },
-    failureMessage: failedUrl && translate("premium.linkFailed", { url: failedUrl }),
+    failureMessage: failedUrl && translate("common.linkFailed", { url: failedUrl }),
   };
 }

@@ -20,12 +20,12 @@ export function AboutSection(): ReactNode {
         />
         <Row
           icon="shield-checkmark"
-          label={translate("auth.privacy")}
+          label={translate("common.privacy")}
           onPress={() => openWebPage("privacy")}
         />
         <Row
           icon="document-text"
-          label={translate("auth.terms")}
+          label={translate("common.terms")}
           onPress={() => openWebPage("terms")}
         />
       </RowGroup>

@@ -17,12 +17,12 @@ export function LegalLinks(): ReactNode {
           <Touchable
             key={page}
             role="link"
-            accessibilityLabel={translate(`premium.${page}`)}
+            accessibilityLabel={translate(`common.${page}`)}
             onPress={() => openWebPage(page)}
             className="justify-center px-3"
           >
             <Text variant="caption" color="muted-foreground" className="underline">
-              {translate(`premium.${page}`)}
+              {translate(`common.${page}`)}
             </Text>
           </Touchable>
         ))}
