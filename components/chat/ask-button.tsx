@@ -17,6 +17,7 @@ export function AskButton({ lessonId }: { lessonId: string }): ReactNode {
         label={translate("chat.title")}
         icon="chatbubbles"
         variant="tinted"
+        className="shrink"
         onPress={() => router.navigate(`/lessons/${lessonId}/ask`)}
       />
     )

@@ -66,7 +66,11 @@ export function LessonScreen({
           <AudioBar lesson={lesson} />
           <View className="flex-row gap-3">
             {!isSingleColumn && secondaryAction}
-            <Button label={quizLabel} className="flex-1" onPress={onOpenQuiz} />
+            <Button
+              label={quizLabel}
+              className="min-w-[46%] flex-1"
+              onPress={onOpenQuiz}
+            />
           </View>
         </ScreenFooter>
       }

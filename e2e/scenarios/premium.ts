@@ -8,6 +8,12 @@ const FAILURES = [
   ["pending", "pending"],
 ] as const;
 
+const UNPAID_SUBSCRIPTION = {
+  product_id: "dayleaf_premium_monthly",
+  expires_at: "2027-03-24T12:00:00Z",
+  renewal_status: "payment_failed",
+};
+
 async function hideFakeStorePanel(app) {
   await app.page.addStyleTag({
     content: "[data-testid=fake-store-panel] { opacity: 0 }",
@@ -66,12 +72,7 @@ export const scenarios: Scenarios = {
   },
 
   async "payment failed in the other store"({ api, app, capture }) {
-    const subscription = {
-      product_id: "dayleaf_premium_monthly",
-      source: "android",
-      expires_at: "2027-03-24T12:00:00Z",
-      renewal_status: "payment_failed",
-    };
+    const subscription = { ...UNPAID_SUBSCRIPTION, source: "android" };
     await openSheetWithStatus({ api, app }, { subscription });
     await app.getText("premium.subscription.otherStore").waitFor();
     await capture("premium-payment-failed");
@@ -80,7 +81,7 @@ export const scenarios: Scenarios = {
   async "payment failed on Home"({ api, app, capture }) {
     const account = await api.createAccount({ isPremium: true });
     const status = await api.sendRequest("GET /v1/premium", account);
-    const subscription = { ...status.subscription, renewal_status: "payment_failed" };
+    const subscription = { ...UNPAID_SUBSCRIPTION, source: "ios" };
     await app.stubResponse("/v1/premium", { ...status, subscription });
     await app.launch(account);
     await app.getText("premium.paymentProblem.message").waitFor();
