@@ -157,6 +157,14 @@ export function signInWithProvider(provider: IdentityProvider): AppThunk<Promise
   };
 }
 
+/** Replaces an unverified address. The server mails a code to the new one. */
+export function changeEmail(email: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const body = { email: parseEmail(email) };
+    await dispatch(endpoints.changeEmail.initiate(body, UNTRACKED)).unwrap();
+  };
+}
+
 export function setPassword(password: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const body = { password: parsePassword(password) };

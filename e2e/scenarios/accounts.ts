@@ -74,6 +74,36 @@ export const scenarios: Scenarios = {
     await capture("auth-link-expired");
   },
 
+  async "address change"({ api, app, capture }) {
+    const otherAccount = await api.createAccount();
+    await app.launch(await api.createAccount({ topic_keys: ["history"] }), "/settings");
+    await app.getButton("settings.confirmEmail").click();
+    await getField(app, "auth.code").waitFor();
+    await capture("settings-confirm-email");
+
+    await app.getButton("auth.changeEmail").click();
+    await getField(app, "auth.email").waitFor();
+    await capture("settings-email");
+
+    await getField(app, "auth.email").fill(otherAccount.user.email);
+    await app.getButton("auth.sendCode").click();
+    await app.getText("errors.email_taken").waitFor();
+    await capture("settings-email-taken");
+
+    const email = createEmail();
+    await getField(app, "auth.email").fill(email);
+    await app.setOnline(false);
+    await app.getButton("auth.sendCode").click();
+    await app.getText("errors.network_unavailable").waitFor();
+    await capture("settings-email-offline");
+
+    await app.setOnline(true);
+    await app.getButton("auth.sendCode").click();
+    await getField(app, "auth.email").waitFor({ state: "hidden" });
+    await getField(app, "auth.code").fill((await waitForMail(api, email)).code);
+    await app.getButton("settings.changeName").waitFor();
+  },
+
   async settings({ api, app, capture }) {
     await app.launch(await api.createAccount({ topic_keys: ["history", "space"] }));
     await app.getControl("tab", "common.tabs.settings").waitFor();

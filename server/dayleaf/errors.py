@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     INVALID_PASSWORD = "invalid_password", 422
     INVALID_CREDENTIALS = "invalid_credentials", 401
     EMAIL_TAKEN = "email_taken", 409
+    EMAIL_ALREADY_VERIFIED = "email_already_verified", 409
     WRONG_CODE = "wrong_code", 422
     CODE_EXPIRED = "code_expired", 410
     TOO_MANY_WRONG_CODES = "too_many_wrong_codes", 410

@@ -165,6 +165,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/email`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
     setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
       query: (queryArg) => ({
         url: `/v1/auth/password`,
@@ -391,6 +398,9 @@ export type VerifyLinkApiArg = LinkVerificationRequest;
 export type VerifyIdentityApiResponse =
   /** status 200 Successful Response */ ProofResponse;
 export type VerifyIdentityApiArg = IdentitySignInRequest;
+export type ChangeEmailApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type ChangeEmailApiArg = EmailChangeRequest;
 export type SetPasswordApiResponse = unknown;
 export type SetPasswordApiArg = PasswordRequest;
 export type GetPremiumStatusApiResponse =
@@ -514,6 +524,7 @@ export type ErrorCode =
   | "invalid_password"
   | "invalid_credentials"
   | "email_taken"
+  | "email_already_verified"
   | "wrong_code"
   | "code_expired"
   | "too_many_wrong_codes"
@@ -818,6 +829,9 @@ export type IdentitySignInRequest = {
   /** Apple only. */
   authorization_code?: string | null;
 };
+export type EmailChangeRequest = {
+  email: string;
+};
 export type PasswordRequest = {
   password: string;
 };
@@ -993,6 +1007,7 @@ export const {
   useVerifyCodeMutation,
   useVerifyLinkMutation,
   useVerifyIdentityMutation,
+  useChangeEmailMutation,
   useSetPasswordMutation,
   useGetPremiumStatusQuery,
   useSubmitPurchaseMutation,

@@ -25,7 +25,7 @@ const initialState: SessionState = {
   unsyncedSettings: null,
 };
 
-const { getMe, updateMe } = generatedApi.endpoints;
+const { changeEmail, getMe, updateMe } = generatedApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -59,7 +59,11 @@ export const sessionSlice = createSlice({
         }
       })
       .addMatcher(
-        isAnyOf(getMe.matchFulfilled, updateMe.matchFulfilled),
+        isAnyOf(
+          getMe.matchFulfilled,
+          updateMe.matchFulfilled,
+          changeEmail.matchFulfilled,
+        ),
         (state, { payload }) => {
           if (state.user?.id === payload.id) {
             state.user = { ...payload, ...state.unsyncedSettings };

@@ -36,15 +36,16 @@ async def prove_email(
     current_time: datetime,
 ) -> EmailProof:
     """Mark `email` as verified, creating its account if there is none."""
-    if authentication is not None and authentication.user.email != email:
-        raise ApiError(ErrorCode.OTHER_ACCOUNT, "the session belongs to another e-mail address")
-
     user = await database.scalar(
         select(User)
         .where(User.email == email)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
+    # Checked under the lock, because the session's address can change during this request.
+    if authentication is not None and (user is None or user.id != authentication.user.id):
+        raise ApiError(ErrorCode.OTHER_ACCOUNT, "the session belongs to another e-mail address")
+
     # Whoever registered an unverified address may not be its owner, so their access ends.
     must_remove_credentials = (
         user is not None and user.email_verified_at is None and authentication is None

@@ -10,6 +10,7 @@ from dayleaf.rate_limits.service import RateLimit, consume_rate_limit
 
 FAILED_SIGN_IN_LIMIT = RateLimit("failed_sign_in", 10, timedelta(minutes=15))
 MAIL_LIMIT = RateLimit("mail", 5, timedelta(hours=1))
+EMAIL_CHANGE_LIMIT = RateLimit("email_change", 5, timedelta(hours=1))
 CLIENT_LIMIT = RateLimit("auth_request", 300, timedelta(minutes=1))
 
 

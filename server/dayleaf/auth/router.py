@@ -2,15 +2,17 @@ from fastapi import APIRouter, Depends
 
 from dayleaf.auth.admission import PASSWORD_ADMISSION
 from dayleaf.auth.challenges import SIGN_IN_PURPOSES, consume_code, consume_token
-from dayleaf.auth.dependencies import CurrentSession, OptionalSession
+from dayleaf.auth.dependencies import CurrentSession, CurrentUser, OptionalSession
+from dayleaf.auth.email_change import replace_unverified_email
 from dayleaf.auth.email_proof import prove_email, start_proven_session
 from dayleaf.auth.identity_sign_in import sign_in_identity
-from dayleaf.auth.limits import FAILED_SIGN_IN_LIMIT, limit_client_requests
+from dayleaf.auth.limits import EMAIL_CHANGE_LIMIT, FAILED_SIGN_IN_LIMIT, limit_client_requests
 from dayleaf.auth.mail_requests import CurrentMailRequester
 from dayleaf.auth.models import ChallengePurpose
 from dayleaf.auth.schemas import (
     CodeRequest,
     CodeVerificationRequest,
+    EmailChangeRequest,
     IdentitySignInRequest,
     LinkVerificationRequest,
     PasswordRequest,
@@ -28,6 +30,8 @@ from dayleaf.auth.service import (
 from dayleaf.auth.sessions import revoke_sessions
 from dayleaf.dependencies import Context, CurrentTime, Database
 from dayleaf.rate_limits.service import consume_rate_limit, refund_rate_limit
+from dayleaf.users.schemas import UserResponse
+from dayleaf.users.service import load_user_response
 
 router = APIRouter(prefix="/v1/auth", tags=["auth"], dependencies=[Depends(limit_client_requests)])
 
@@ -108,6 +112,21 @@ async def verify_identity(
     return await sign_in_identity(
         context, database, body, authentication, mail_requester, current_time
     )
+
+
+@router.put("/email")
+async def change_email(
+    body: EmailChangeRequest,
+    user: CurrentUser,
+    context: Context,
+    database: Database,
+    mail_requester: CurrentMailRequester,
+) -> UserResponse:
+    """Replace an unverified address, and mail a link and a code to the new one."""
+    await consume_rate_limit(context, EMAIL_CHANGE_LIMIT, user.id)
+    await replace_unverified_email(database, user, body.email)
+    await mail_requester.request_mail(user.email, ChallengePurpose.VERIFICATION, user.language)
+    return await load_user_response(database, user)
 
 
 @router.put("/password", status_code=204, dependencies=[PASSWORD_ADMISSION])

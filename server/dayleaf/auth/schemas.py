@@ -94,6 +94,10 @@ class IdentitySignInRequest(NewAccountDefaults):
     authorization_code: str | None = Field(default=None, max_length=1024, description="Apple only.")
 
 
+class EmailChangeRequest(RequestModel):
+    email: EmailAddress
+
+
 class PasswordRequest(RequestModel):
     password: Password
 

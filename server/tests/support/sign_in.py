@@ -60,5 +60,9 @@ async def verify_link(client, mail, headers=None):
     return await client.post("/v1/auth/links/verify", json=body, headers=headers)
 
 
+async def change_email(client, headers, email):
+    return await client.put("/v1/auth/email", json={"email": email}, headers=headers)
+
+
 async def get_profile_status(client, headers):
     return (await client.get("/v1/me", headers=headers)).status_code
