@@ -17,7 +17,7 @@ export function StreakSheet({ home, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={translate("streak.title")}
-      leading={<Companion mood="wave" size={72} streak={current} />}
+      leading={<Companion mood="wave" size={56} streak={current} />}
       onClose={onClose}
     >
       <StreakCard
