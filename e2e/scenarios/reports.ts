@@ -1,3 +1,4 @@
+import { waitForQuestion } from "../support/quiz";
 import type { Scenarios } from "../support/scenarios";
 
 export const scenarios: Scenarios = {
@@ -24,7 +25,7 @@ export const scenarios: Scenarios = {
 
     await app.getButton("common.done").click();
     await app.getButton("lesson.takeQuiz").click();
-    await app.getText("quiz.hint").waitFor();
+    await waitForQuestion(app);
     await app.getButton("reports.reportProblem").click();
     await app.getText("reports.titles.question").waitFor();
     await capture("report-question");

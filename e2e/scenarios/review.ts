@@ -1,4 +1,4 @@
-import { chooseOption } from "../support/quiz";
+import { chooseOption, waitForQuestion } from "../support/quiz";
 import { createAccountWithReview } from "../support/review";
 import type { Scenarios } from "../support/scenarios";
 
@@ -10,7 +10,7 @@ export const scenarios: Scenarios = {
     await capture("review-offer");
 
     await app.getButton("review.start").click();
-    await app.getText("quiz.hint").waitFor();
+    await waitForQuestion(app);
     await capture("review-question");
 
     await chooseOption(app, questions[0], { isCorrect: false });

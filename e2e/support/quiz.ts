@@ -1,5 +1,9 @@
 import type { AppDriver } from "./app-driver";
 
+export function waitForQuestion(app: AppDriver) {
+  return app.page.getByTestId("answer-option").first().waitFor();
+}
+
 export function chooseOption(app: AppDriver, question, { isCorrect = true } = {}) {
   const optionIndex = (question.correct_index + (isCorrect ? 0 : 1)) % 4;
   return app.page.getByTestId("answer-option").nth(optionIndex).click();
